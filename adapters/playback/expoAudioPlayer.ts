@@ -7,8 +7,8 @@ const PROGRESS_INTERVAL_MS = 200;
 function convertStatus(status: AudioStatus): AudioClipEvent {
   if (status.error) return { type: 'failed', error: new Error(status.error) };
   if (status.didJustFinish) return { type: 'finished' };
-  // A clip that is loading or seeking reports `playing: false`, although it is about to play.
-  const isPlaying = status.playing || status.isBuffering || !status.isLoaded;
+  // On iOS, `playing` is false while a clip that was told to play is still loading.
+  const isPlaying = status.timeControlStatus !== 'paused';
   return { type: 'progress', positionS: status.currentTime, isPlaying };
 }
 
