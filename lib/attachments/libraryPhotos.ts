@@ -1,0 +1,135 @@
+import pLimit from 'p-limit';
+
+import type { SqlReader } from '@/lib/database/sqlConnection';
+import { AppError } from '@/lib/errors/appError';
+import type { Journal } from '@/lib/journal/journal';
+import type { Route } from '@/lib/routes/route';
+import { getRoute } from '@/lib/routes/routeQueries';
+import type { SettingsService } from '@/lib/settings/settings';
+import type { Position } from '@/lib/track/trackPoint';
+
+import { addLibraryPhoto, deleteTemporaryFile, type MediaServices } from './mediaAttachments';
+import type { PhotoLibrary, PickedPhoto } from './photoLibrary';
+import { computeStampAtTime, loadMeasuredTrack } from './trackStamps';
+
+export interface LibraryServices extends MediaServices {
+  settings: SettingsService;
+  photoLibrary: PhotoLibrary;
+}
+
+interface NewPhoto {
+  assetId: string | null;
+  uri: string;
+  takenAt: number;
+  position: Position | null;
+}
+
+/** Scans overlap (foreground, stop, save), and each must see what the previous one added. */
+const enqueue = pLimit(1);
+
+async function selectAssetIds(
+  reader: SqlReader,
+  tableName: 'attachments' | 'removed_assets',
+  routeId: string,
+): Promise<Set<string | null>> {
+  const rows = await reader.selectAll<{ assetId: string }>(
+    `SELECT asset_id AS assetId FROM ${tableName} WHERE route_id = ? AND asset_id IS NOT NULL`,
+    [routeId],
+  );
+  return new Set(rows.map((row) => row.assetId));
+}
+
+function getEndTimeMs({ clock }: Journal, route: Route): number {
+  return route.endedAt ?? clock.getTimeMs();
+}
+
+/** Cameras write (0, 0) when they have no fix. */
+function isKnownPosition(position: Position | null): position is Position {
+  if (!position || (position.lat === 0 && position.lon === 0)) return false;
+  return Math.abs(position.lat) <= 90 && Math.abs(position.lon) <= 180;
+}
+
+/** One unreadable photo does not keep the others out; the first failure is thrown at the end. */
+async function attachPhotos(
+  services: MediaServices,
+  routeId: string,
+  photos: readonly NewPhoto[],
+): Promise<void> {
+  if (photos.length === 0) return;
+  const { database } = services.journal;
+  const track = await loadMeasuredTrack(database, routeId);
+  const errors: unknown[] = [];
+  for (const photo of photos) {
+    const stamp = {
+      ...computeStampAtTime(track, photo.takenAt),
+      ...(isKnownPosition(photo.position) && photo.position),
+    };
+    try {
+      await addLibraryPhoto(services, { routeId, stamp }, photo);
+    } catch (error) {
+      const isRouteDiscarded = (await getRoute(database, routeId)) === null;
+      if (isRouteDiscarded) return;
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) throw errors[0];
+}
+
+async function findNewPhotos(
+  { journal, photoLibrary }: LibraryServices,
+  route: Route,
+): Promise<NewPhoto[]> {
+  const attachedIds = await selectAssetIds(journal.database, 'attachments', route.id);
+  const removedIds = await selectAssetIds(journal.database, 'removed_assets', route.id);
+  const photos = await photoLibrary.listPhotos(route.startedAt, getEndTimeMs(journal, route));
+  return Promise.all(
+    photos
+      .filter(({ isScreenshot, isInCloud }) => !isScreenshot && !isInCloud)
+      .filter(({ assetId }) => !attachedIds.has(assetId) && !removedIds.has(assetId))
+      .map(async (photo) => ({
+        ...photo,
+        position: await photoLibrary.getPhotoPosition(photo.assetId),
+      })),
+  );
+}
+
+/**
+ * Auto-add: attaches the photos taken during the route that it does not have yet. Does nothing
+ * while the setting is off or without full access. Each scan covers the whole route, because a
+ * camera app may index a photo late.
+ */
+export function addLibraryPhotos(services: LibraryServices, routeId: string): Promise<void> {
+  return enqueue(async () => {
+    if (!services.settings.store.getState().autoAddPhotos) return;
+    if ((await services.photoLibrary.getPermission()) !== 'granted') return;
+    const route = await getRoute(services.journal.database, routeId);
+    if (route) await attachPhotos(services, routeId, await findNewPhotos(services, route));
+  });
+}
+
+/** A photo with no time goes at the end of the route, and one from outside it at the nearer end. */
+function computePickedTimeMs(photo: PickedPhoto, route: Route, endTimeMs: number): number {
+  if (photo.takenAtLocalTimeMs === null) return endTimeMs;
+  const takenAt = photo.takenAtLocalTimeMs - route.utcOffsetMinutes * 60_000;
+  return Math.min(Math.max(takenAt, route.startedAt), endTimeMs);
+}
+
+/** Opens the system picker and attaches what the user chooses, also a photo removed earlier. */
+export async function addPickedPhotos(services: LibraryServices, routeId: string): Promise<void> {
+  const { journal, photoLibrary } = services;
+  const pickedPhotos = await photoLibrary.pickPhotos();
+  try {
+    await enqueue(async () => {
+      const route = await getRoute(journal.database, routeId);
+      if (!route) throw new AppError('routeNotFound', `No route has id ${routeId}`);
+      const attachedIds = await selectAssetIds(journal.database, 'attachments', routeId);
+      const endTimeMs = getEndTimeMs(journal, route);
+      const newPhotos = pickedPhotos
+        .filter(({ assetId }) => !attachedIds.has(assetId))
+        .map((photo) => ({ ...photo, takenAt: computePickedTimeMs(photo, route, endTimeMs) }));
+      await attachPhotos(services, routeId, newPhotos);
+    });
+  } finally {
+    for (const { uri } of pickedPhotos) await deleteTemporaryFile(journal, uri);
+  }
+}
