@@ -2,12 +2,13 @@ import { extent, max } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
 
-import type { MoodAttachment } from '@/lib/attachments/attachment';
+import type { Attachment, MoodAttachment } from '@/lib/attachments/attachment';
 import { getMood, type MoodEmoji } from '@/lib/attachments/moods';
+import type { Route } from '@/lib/routes/route';
 
 import type { RouteTrack } from './routeTrack';
 import type { SpeedSample } from './speedProfile';
-import { getPauseSpan, type TimeSpan } from './timeSpan';
+import { getPauseSpan, getRouteSpan, type TimeSpan } from './timeSpan';
 
 export const MOOD_MARKER_SIZE = 32;
 const VALENCE_STEP = 22;
@@ -44,6 +45,15 @@ export interface ChartData extends Pick<RouteTrack, 'pauses' | 'speedProfile'> {
   span: TimeSpan;
   /** In time order. */
   moods: readonly MoodAttachment[];
+}
+
+export function buildChartData(
+  route: Route,
+  attachments: readonly Attachment[],
+  { pauses, speedProfile }: Pick<RouteTrack, 'pauses' | 'speedProfile'>,
+): ChartData {
+  const moods = attachments.filter((attachment) => attachment.kind === 'mood');
+  return { span: getRouteSpan(route), moods, pauses, speedProfile };
 }
 
 /** Selects markers that do not overlap. The last and the first mood take priority. */

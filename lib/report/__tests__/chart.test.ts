@@ -1,14 +1,12 @@
 import { createFakeClock } from '@/dev/fakes/fakeClock';
 import { FAKE_LOCALE } from '@/dev/fakes/fakeLocale';
 import { createSyntheticRoute } from '@/dev/fakes/syntheticRoute';
-import type { MoodAttachment } from '@/lib/attachments/attachment';
 import { MOODS, type MoodEmoji } from '@/lib/attachments/moods';
 import { createFormatter } from '@/lib/format/formatter';
 
-import { computeChartLayout, MOOD_MARKER_SIZE, type ChartData } from '../chartLayout';
+import { buildChartData, computeChartLayout, MOOD_MARKER_SIZE } from '../chartLayout';
 import { describeChart, getChartTitle } from '../chartText';
 import { buildSpeedProfile } from '../speedProfile';
-import { getRouteSpan } from '../timeSpan';
 
 const WIDTH = 300;
 const SIXTY_MOODS = Array.from({ length: 60 }, (_, index) => MOODS[(index * 7) % 10]!.emoji);
@@ -17,15 +15,9 @@ const SIXTY_MOODS = Array.from({ length: 60 }, (_, index) => MOODS[(index * 7) %
 function createChart(moods: MoodEmoji[], pointCount = 121) {
   const startedAt = Date.UTC(2027, 0, 9, 10);
   const content = createSyntheticRoute({ id: 'route', startedAt, moods, pointCount });
-  const data: ChartData = {
-    span: getRouteSpan(content.route),
-    moods: content.attachments as MoodAttachment[],
-    pauses: [],
-    speedProfile: buildSpeedProfile(
-      content.points,
-      content.points.map(() => 1.4),
-    ),
-  };
+  const speedsMps = content.points.map(() => 1.4);
+  const track = { pauses: [], speedProfile: buildSpeedProfile(content.points, speedsMps) };
+  const data = buildChartData(content.route, content.attachments, track);
   return { data, route: content.route };
 }
 
