@@ -18,6 +18,7 @@ const USER_MESSAGES = {
 
   attachmentWriteFailed: 'Could not save item',
   mediaMissing: 'This file is no longer on your phone. The rest of the walk is safe.',
+  playbackFailed: 'This file could not be played. The rest of the walk is safe.',
   cameraUnavailable: 'The camera could not open. Your walk is safe. Please try again.',
   microphoneUnavailable: 'The microphone could not start. Another app may be using it.',
 
@@ -27,13 +28,22 @@ const USER_MESSAGES = {
     'Hiding the start and end leaves nothing of this short walk. Switch it off to share the path.',
 
   backupFailed: 'Could not make the backup. Your walks are safe. Please try again.',
+  backupTooLarge:
+    'Your journal has more files than one backup can hold. Delete some routes or media, then try again.',
+  backupCopyFailed:
+    'Could not save the backup there. Check that there is room, or choose another folder.',
   backupDamaged: 'Backup file is damaged or unsupported',
   restoreFailed: 'Could not restore this backup. Nothing has changed. Please try again.',
 
   gpxTooLarge: 'This file is larger than 20 MB, the most that Ambleline imports.',
   gpxMalformed: 'This is not a GPX file, or it is damaged. Try exporting it again.',
   gpxWithoutTrack: 'This file has no track. It holds only places or a planned route.',
-  gpxWithoutTimes: 'This track has no times, so Ambleline cannot tell when you walked it.',
+  gpxWithoutTimes:
+    'This track has no times that Ambleline can read, so it cannot tell when you walked it.',
+  gpxNotUtf8:
+    'This is not a GPX file in UTF-8 text. Export it again as GPX, choosing UTF-8 if you are asked.',
+  gpxImportFailed:
+    'Could not import this file. Nothing has changed. Check that your phone has free space, then try again.',
 
   storeUnavailable: 'The store is not available right now. Please try again later.',
   purchaseRefused: 'The store did not complete the purchase.',

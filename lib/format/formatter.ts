@@ -31,37 +31,33 @@ export interface Formatter {
   formatDate(timeMs: number, utcOffsetMinutes: number, options: Intl.DateTimeFormatOptions): string;
 }
 
-/** Caches by key, because constructing an Intl format costs milliseconds on Hermes. */
+/** Shared by all formatters, because constructing an Intl format takes milliseconds on Hermes. */
 function cacheFormats<Options, Format>(
-  createFormat: (options: Options) => Format,
-): (options: Options) => Format {
+  FormatClass: new (languageTag: string, options: Options) => Format,
+): (languageTag: string, options: Options) => Format {
   const formats = new Map<string, Format>();
-  return (options) => {
-    const key = JSON.stringify(options);
-    const format = formats.get(key) ?? createFormat(options);
+  return (languageTag, options) => {
+    const key = languageTag + JSON.stringify(options);
+    const format = formats.get(key) ?? new FormatClass(languageTag, options);
     formats.set(key, format);
     return format;
   };
 }
 
-export function createFormatter(locale: DeviceLocale, units: Units, clock: Clock): Formatter {
-  const getNumberFormat = cacheFormats(
-    (digitCount: number) =>
-      new Intl.NumberFormat(locale.languageTag, {
-        minimumFractionDigits: digitCount,
-        maximumFractionDigits: digitCount,
-      }),
-  );
-  const getDateFormat = cacheFormats(
-    (options: Intl.DateTimeFormatOptions) =>
-      new Intl.DateTimeFormat(locale.languageTag, { ...options, timeZone: 'UTC' }),
-  );
+const getNumberFormat = cacheFormats(Intl.NumberFormat);
+const getDateFormat = cacheFormats(Intl.DateTimeFormat);
 
+export function createFormatter(locale: DeviceLocale, units: Units, clock: Clock): Formatter {
   const formatNumber: Formatter['formatNumber'] = (value, fractionDigitCount = 0) =>
-    getNumberFormat(fractionDigitCount).format(value);
+    getNumberFormat(locale.languageTag, {
+      minimumFractionDigits: fractionDigitCount,
+      maximumFractionDigits: fractionDigitCount,
+    }).format(value);
 
   const formatDate: Formatter['formatDate'] = (timeMs, utcOffsetMinutes, options) =>
-    getDateFormat(options).format(convertToLocalTimeMs(timeMs, utcOffsetMinutes));
+    getDateFormat(locale.languageTag, { ...options, timeZone: 'UTC' }).format(
+      convertToLocalTimeMs(timeMs, utcOffsetMinutes),
+    );
 
   function getDistanceQuantity(distanceM: number): Quantity {
     const distance = distanceM / METRES_PER_UNIT[units];

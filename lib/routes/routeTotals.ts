@@ -17,15 +17,28 @@ export function computeCumulativeDistancesM(points: readonly TrackPoint[]): numb
   });
 }
 
+/** Values at each point of a track. */
+export interface TrackProfile {
+  distancesM: number[];
+  speedsMps: number[];
+}
+
+export function computeTrackProfile(points: readonly TrackPoint[]): TrackProfile {
+  return {
+    distancesM: computeCumulativeDistancesM(points),
+    speedsMps: computeSmoothedSpeedsMps(points),
+  };
+}
+
 export function computeRouteTotals(
   { startedAt, endedAt }: { startedAt: number; endedAt: number },
   points: readonly TrackPoint[],
   pauses: readonly PauseInterval[],
+  { distancesM, speedsMps }: TrackProfile = computeTrackProfile(points),
 ): RouteTotals {
   const pausedMs = pauses.reduce((sum, { start, end }) => sum + (end ?? endedAt) - start, 0);
   const movingS = (endedAt - startedAt - pausedMs) / 1000;
-  const distanceM = computeCumulativeDistancesM(points).at(-1) ?? 0;
-  const speedsMps = computeSmoothedSpeedsMps(points);
+  const distanceM = distancesM.at(-1) ?? 0;
   return {
     distanceM,
     movingS,
