@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+
 import type { ColorScheme } from '@/lib/theme/colors';
 
 import type { MapCamera, Size } from './camera';
@@ -24,8 +26,5 @@ export interface MapSnapshotService {
 
 /** Gives `rendering` the failure and timeout behaviour of `createSnapshot`. */
 export function settleSnapshot(rendering: Promise<MapSnapshot>): Promise<MapSnapshot | null> {
-  return new Promise((resolve) => {
-    const timeout = setTimeout(() => resolve(null), SNAPSHOT_TIMEOUT_MS);
-    rendering.then(resolve, () => resolve(null)).finally(() => clearTimeout(timeout));
-  });
+  return pTimeout(rendering, SNAPSHOT_TIMEOUT_MS).catch(() => null);
 }

@@ -6,6 +6,9 @@ import type { MapCamera } from './camera';
 
 export const CAMERA_EASE_DURATION_MS = 600;
 
+/** `muted` is one thin neutral line, for a map whose markers are the subject. */
+export type LineStyle = 'speed' | 'muted';
+
 /** A dot that the map draws itself, above the line and below the annotations. */
 export interface MapPin {
   kind: 'start' | 'end' | 'position';
@@ -27,6 +30,7 @@ export interface MapViewProps<Content> {
   colorScheme: ColorScheme;
   /** A chunk is sent to the renderer again only when its identity changes. */
   lineChunks: readonly (readonly SpeedRun[])[];
+  lineStyle: LineStyle;
   pins: readonly MapPin[];
   annotations: readonly MapAnnotation<Content>[];
   camera: MapCamera;

@@ -1,0 +1,68 @@
+import { useMemo, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import {
+  centerCamera,
+  fitCamera,
+  type EdgeInsets,
+  type MapCamera,
+  type Size,
+} from '@/lib/map/camera';
+import type { MapViewProps } from '@/lib/map/mapView';
+import type { Bounds } from '@/lib/track/geodesy';
+import type { Position } from '@/lib/track/trackPoint';
+
+const FOLLOW_ZOOM = 15.4;
+/** With nothing to show, a walking zoom gives the plain background instead of a world map. */
+const EMPTY_CAMERA: MapCamera = { center: { lat: 0, lon: 0 }, zoom: FOLLOW_ZOOM };
+
+export type CameraTarget = { bounds: Bounds } | { position: Position } | null;
+
+interface MapCameraControl {
+  viewProps: Pick<
+    MapViewProps<unknown>,
+    'camera' | 'cameraTransition' | 'onGestureStart' | 'onCameraSettle'
+  >;
+  isMovedByUser: boolean;
+  recenter(): void;
+}
+
+function computeTargetCamera(target: CameraTarget, size: Size, padding: EdgeInsets): MapCamera {
+  if (!target) return EMPTY_CAMERA;
+  return 'bounds' in target
+    ? fitCamera(target.bounds, size, padding)
+    : centerCamera(target.position, FOLLOW_ZOOM, padding);
+}
+
+/** Keeps the camera on `target` until a gesture moves it, and again after `recenter`. */
+export function useMapCamera(
+  target: CameraTarget,
+  size: Size,
+  padding: EdgeInsets,
+): MapCameraControl {
+  const isMotionReduced = useReducedMotion();
+  const [userCamera, setUserCamera] = useState<MapCamera | null>(null);
+  const [hasShownTarget, setHasShownTarget] = useState(false);
+
+  const { center, zoom } = userCamera ?? computeTargetCamera(target, size, padding);
+  const camera = useMemo(
+    () => ({ center: { lat: center.lat, lon: center.lon }, zoom }),
+    [center.lat, center.lon, zoom],
+  );
+  // The first move is a jump, or the map would glide across the world to the first position.
+  const automaticTransition = hasShownTarget && !isMotionReduced ? 'ease' : 'jump';
+
+  return {
+    viewProps: {
+      camera,
+      cameraTransition: userCamera ? 'none' : automaticTransition,
+      onGestureStart: () => setUserCamera((currentCamera) => currentCamera ?? camera),
+      onCameraSettle(settledCamera) {
+        setUserCamera((currentCamera) => currentCamera && settledCamera);
+        setHasShownTarget(target !== null);
+      },
+    },
+    isMovedByUser: userCamera !== null,
+    recenter: () => setUserCamera(null),
+  };
+}
