@@ -1,0 +1,114 @@
+/** Applies fixes to a session: gaps, pauses, automatic pauses and the track. Every function is pure. */
+import { computeDistanceM } from '@/lib/track/geodesy';
+
+import { parseAccurateFix, type AccurateFix } from './fixFilter';
+import type { LocationFix } from './locationService';
+import { closePauseInterval, getLastPauseEnd, getOpenPause, openPauseInterval } from './pauses';
+import {
+  hasDefiniteSpeed,
+  isMoving,
+  observeFix,
+  STATIONARY_RADIUS_M,
+  type Segment,
+} from './pointSelection';
+import { convertToRouteTime, type Delivery } from './routeClock';
+import type { Session } from './session';
+import { endSegment, extendTrack, filterJumps } from './track';
+
+const MAX_GAP_MS = 15 * 60_000;
+const AUTO_PAUSE_DELAY_MS = 60_000;
+
+export function applyDelivery(
+  session: Session,
+  delivery: Delivery,
+  isAutoPauseOn: boolean,
+): Session {
+  const { clock, fixes } = convertToRouteTime(session.clock, delivery);
+  return fixes.reduce<Session>(
+    (current, fix) =>
+      isFixInOrder(current, fix) ? applyFix(current, fix, isAutoPauseOn) : current,
+    { ...session, clock },
+  );
+}
+
+function isFixInOrder({ signal, startedAt, limitAt }: Session, { t }: LocationFix): boolean {
+  return (signal ? t > signal.t : t >= startedAt) && t <= (limitAt ?? Infinity);
+}
+
+function applyFix(previous: Session, rawFix: LocationFix, isAutoPauseOn: boolean): Session {
+  const session: Session = {
+    ...applyGap(previous, rawFix.t),
+    signal: { t: rawFix.t, accuracyM: rawFix.accuracyM },
+  };
+  const accurateFix = parseAccurateFix(rawFix);
+  if (!accurateFix) return session;
+  const hasReportedSpeed = session.hasReportedSpeed || Boolean(accurateFix.speedMps);
+  const fix = hasReportedSpeed ? accurateFix : { ...accurateFix, speedMps: null };
+
+  // A fix can arrive seconds late, so its own time decides on which side of a pause it falls.
+  const pause = session.pauses.findLast(({ start }) => start < fix.t);
+  const isOpenAutoPause = pause?.source === 'auto' && pause.end === null;
+  const pauseEnd = !pause || isOpenAutoPause ? -Infinity : (pause.end ?? Infinity);
+  const isSegmentOver = (session.track.segment?.lastFix.t ?? Infinity) < pauseEnd;
+  const currentTrack = isSegmentOver ? endSegment(session.track) : session.track;
+  if (fix.t < pauseEnd) return { ...session, hasReportedSpeed, track: currentTrack, position: fix };
+
+  const { track, believedFixes } = filterJumps(currentTrack, fix);
+  return believedFixes.reduce<Session>(
+    (current, believedFix) => applyBelievedFix(current, believedFix, isAutoPauseOn),
+    { ...session, hasReportedSpeed, track },
+  );
+}
+
+function applyGap(session: Session, t: number): Session {
+  const { signal, position, pauses } = session;
+  if (!signal || !position) return session;
+  const start = Math.max(signal.t, getLastPauseEnd(pauses));
+  if (t - start <= MAX_GAP_MS) return session;
+  return { ...session, pauses: [...pauses, { start, end: t, source: 'auto' }] };
+}
+
+function applyBelievedFix(previous: Session, fix: AccurateFix, isAutoPauseOn: boolean): Session {
+  const session = { ...previous, position: fix };
+  if (getOpenPause(session.pauses)?.source === 'auto') return applyAutoPausedFix(session, fix);
+  const track = extendTrack(session.track, fix);
+  const stoppedAt = track.segment?.lastMovedAt ?? fix.t;
+  const shouldPause =
+    isAutoPauseOn &&
+    fix.t - stoppedAt >= AUTO_PAUSE_DELAY_MS &&
+    stoppedAt >= getLastPauseEnd(session.pauses);
+  const pauses = shouldPause
+    ? openPauseInterval(session.pauses, stoppedAt, 'auto')
+    : session.pauses;
+  return { ...session, track, pauses };
+}
+
+function hasMovedOff(segment: Segment): boolean {
+  return (
+    hasDefiniteSpeed(segment.lastFix) ||
+    isMoving(segment) ||
+    computeDistanceM(segment.lastPoint, segment.lastFix) >= STATIONARY_RADIUS_M
+  );
+}
+
+/** Closes the pause at the walker's last stationary fix, and starts the next segment from there. */
+function applyAutoPausedFix(session: Session, fix: AccurateFix): Session {
+  const { track, pauses } = session;
+  if (!track.segment) {
+    // A confirmed jump has retracted the position at which the pause opened.
+    return {
+      ...session,
+      track: extendTrack(track, fix),
+      pauses: closePauseInterval(pauses, fix.t),
+    };
+  }
+  const segment = observeFix(track.segment, fix);
+  if (!hasMovedOff(segment)) return { ...session, track: { ...track, segment } };
+  const departureFix = track.segment.lastStationaryFix;
+  const nextTrack = { ...track, segment: null, segmentIndex: track.segmentIndex + 1 };
+  return {
+    ...session,
+    track: [departureFix, fix].reduce(extendTrack, nextTrack),
+    pauses: closePauseInterval(pauses, departureFix.t),
+  };
+}
