@@ -21,3 +21,7 @@ export function getPauseSpan(pause: PauseInterval, routeSpan: TimeSpan): TimeSpa
 export function clampTime(timeMs: number, { startMs, endMs }: TimeSpan): number {
   return Math.min(Math.max(timeMs, startMs), endMs);
 }
+
+export function isPausedAt(pauses: readonly PauseInterval[], timeMs: number): boolean {
+  return pauses.some(({ start, end }) => start <= timeMs && timeMs < (end ?? Infinity));
+}

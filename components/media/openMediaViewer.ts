@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+import type { Attachment } from '@/lib/attachments/attachment';
+
+export function openMediaViewer({ routeId, id }: Attachment): void {
+  router.push({ pathname: '/route/[routeId]/media', params: { routeId, attachmentId: id } });
+}
