@@ -1,14 +1,16 @@
 /** Moods and notes: the attachments that have no file, and the only ones that can be edited. */
 import { z } from 'zod';
 
+import { AppError } from '@/lib/errors/appError';
 import { commitJournalChange, type Journal } from '@/lib/journal/journal';
-import { setRouteUpdatedAt } from '@/lib/routes/routeQueries';
+import { getRoute, setRouteUpdatedAt } from '@/lib/routes/routeQueries';
 import { countCharacters } from '@/lib/routes/routeText';
 import { normalizeSearchText } from '@/lib/routes/searchText';
 
 import { DEFAULT_ATTACHMENT_FIELDS, MAX_NOTE_LENGTH, type Attachment } from './attachment';
 import { insertAttachment, runAttachmentWrite, type AttachmentTarget } from './attachmentWrites';
 import { MOODS } from './moods';
+import { computeStampAtTime, loadMeasuredTrack } from './trackStamps';
 
 export const MAX_MOOD_NOTE_LENGTH = 280;
 
@@ -52,6 +54,19 @@ export async function addTextEntry(
       insertAttachment(transaction, attachment, journal.clock.getTimeMs()),
     ),
   );
+}
+
+/** Adds `entry` at the time and the position where a stopped or saved route ends. */
+export async function addClosingEntry(
+  journal: Journal,
+  routeId: string,
+  entry: TextEntry,
+): Promise<void> {
+  const route = await getRoute(journal.database, routeId);
+  if (!route) throw new AppError('routeNotFound', `No route has id ${routeId}`);
+  const track = await loadMeasuredTrack(journal.database, routeId);
+  const stamp = computeStampAtTime(track, route.endedAt ?? journal.clock.getTimeMs());
+  await addTextEntry(journal, { routeId, stamp }, entry);
 }
 
 /** Replaces the text and the emoji. The time and the position stay. */
