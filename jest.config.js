@@ -20,6 +20,7 @@ const REACT_NATIVE_PACKAGES = [
 
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   modulePathIgnorePatterns: ['<rootDir>/output/'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${[...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')})/)`,

@@ -1,0 +1,49 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { PaywallProvider } from '@/components/billing/PaywallProvider';
+import { AppLockGate } from '@/components/lock/AppLockGate';
+import { useServices } from '@/components/services/servicesContext';
+import { useSettings } from '@/components/services/useSettings';
+import { useTheme } from '@/components/ui/theme';
+import { ToastHost } from '@/components/ui/Toast';
+
+function ScreenStack(): ReactElement {
+  const { onboardingCompleted } = useSettings();
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <ThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      <Stack screenOptions={{ headerShown: false, animation }}>
+        <Stack.Protected guard={onboardingCompleted}>
+          <Stack.Screen name="index" />
+        </Stack.Protected>
+        <Stack.Protected guard={!onboardingCompleted}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  const { billing } = useServices();
+
+  // Here and not in createAppServices: a headless launch for a fix must not call the store.
+  useEffect(() => {
+    void billing.checkEntitlement();
+  }, [billing]);
+
+  return (
+    <AppLockGate>
+      <PaywallProvider>
+        <ScreenStack />
+      </PaywallProvider>
+      <ToastHost />
+    </AppLockGate>
+  );
+}
