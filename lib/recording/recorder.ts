@@ -182,7 +182,7 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
       await patchRoute(transaction, session.routeId, { ...text, status: 'saved', updatedAt });
       await deleteSession(transaction, session.routeId);
     });
-    controller.setSession(null);
+    controller.clearSession(session.routeId);
     return session.routeId;
   }
 
@@ -190,7 +190,7 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
     const session = getSessionIf('stopped');
     if (!session) return false;
     await enqueuePhotoScan(() => deleteRoute(journal, session.routeId));
-    controller.setSession(null);
+    controller.clearSession(null);
     return true;
   }
 
@@ -228,7 +228,7 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
   }
 
   const storedSession = await loadSession(database);
-  controller.setSession(storedSession);
+  if (storedSession) controller.setSession(storedSession);
   if (storedSession && !storedSession.end) {
     const isLive = await isSessionLive(storedSession, clock.getTimeMs(), location);
     controller.setConditions({ isInterrupted: !isLive });

@@ -36,7 +36,13 @@ export interface UnfinishedRouteState extends Omit<RecorderConditions, 'isInterr
   stopReason: StopReason | null;
 }
 
-export type RecorderState = { status: 'idle' } | UnfinishedRouteState;
+export interface IdleState {
+  status: 'idle';
+  /** The route that was just saved, from the phone or the watch. Null after a launch or a discard. */
+  savedRouteId: string | null;
+}
+
+export type RecorderState = IdleState | UnfinishedRouteState;
 
 /** `notFound`: no usable fix has arrived a minute after Start. `lost`: fixes came, then ceased. */
 export type SignalQuality = 'waiting' | 'notFound' | 'good' | 'weak' | 'lost';
@@ -59,11 +65,10 @@ function getStatus(session: Session, isInterrupted: boolean): UnfinishedRouteSta
   return getOpenPause(session.pauses) ? 'paused' : 'recording';
 }
 
-export function deriveRecorderState(
-  session: Session | null,
+export function deriveRouteState(
+  session: Session,
   { isInterrupted, ...conditions }: RecorderConditions,
-): RecorderState {
-  if (!session) return { status: 'idle' };
+): UnfinishedRouteState {
   return {
     ...conditions,
     status: getStatus(session, isInterrupted),

@@ -6,7 +6,7 @@ import { commitJournalChange, type Journal } from '@/lib/journal/journal';
 import type { SettingsService } from '@/lib/settings/settings';
 
 import { applyDelivery } from './fixIngestion';
-import { deriveRecorderState, type RecorderConditions, type RecorderState } from './recorderState';
+import { deriveRouteState, type RecorderConditions, type RecorderState } from './recorderState';
 import type { Delivery } from './routeClock';
 import { advanceSession, applyTier, type Session } from './session';
 import { writeSession } from './sessionQueries';
@@ -18,8 +18,9 @@ const MAX_UNWRITTEN_DELIVERY_COUNT = 900;
 export interface SessionController {
   store: StoreApi<RecorderState>;
   getSession(): Session | null;
-  /** Publishes a session that is already stored, or null once the route is saved or discarded. */
-  setSession(session: Session | null): void;
+  /** Publishes a session that is already stored. */
+  setSession(session: Session): void;
+  clearSession(savedRouteId: string | null): void;
   setConditions(changes: Partial<RecorderConditions>): void;
   /** Holds `delivery` until a commit succeeds. */
   addDelivery(delivery: Delivery): void;
@@ -33,7 +34,7 @@ export function createSessionController(
   journal: Journal,
   settings: SettingsService,
 ): SessionController {
-  const store = createStore<RecorderState>(() => ({ status: 'idle' }));
+  const store = createStore<RecorderState>(() => ({ status: 'idle', savedRouteId: null }));
   let currentSession: Session | null = null;
   let unwrittenDeliveries: Delivery[] = [];
   let conditions: RecorderConditions = {
@@ -44,10 +45,10 @@ export function createSessionController(
 
   function setConditions(changes: Partial<RecorderConditions>): void {
     conditions = { ...conditions, ...changes };
-    store.setState(deriveRecorderState(currentSession, conditions), true);
+    if (currentSession) store.setState(deriveRouteState(currentSession, conditions), true);
   }
 
-  function setSession(session: Session | null): void {
+  function setSession(session: Session): void {
     currentSession = session;
     unwrittenDeliveries = [];
     setConditions({ isInterrupted: false, hasWriteFailed: false });
@@ -58,6 +59,10 @@ export function createSessionController(
     getSession: () => currentSession,
     setSession,
     setConditions,
+    clearSession(savedRouteId) {
+      currentSession = null;
+      store.setState({ status: 'idle', savedRouteId }, true);
+    },
     addDelivery(delivery) {
       unwrittenDeliveries = [...unwrittenDeliveries, delivery].slice(-MAX_UNWRITTEN_DELIVERY_COUNT);
     },

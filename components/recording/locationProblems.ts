@@ -1,0 +1,44 @@
+import type { IconName } from '@/components/ui/Icon';
+import type { LocationProblem } from '@/lib/recording/locationService';
+import type { AppServices } from '@/lib/services/appServices';
+
+/** The problems with which no path can be drawn. */
+export type BlockingLocationProblem = Exclude<LocationProblem, 'foregroundOnly'>;
+
+export const LOCATION_PROBLEM_TEXT: Record<
+  BlockingLocationProblem,
+  { icon: IconName; title: string; remedy: string }
+> = {
+  servicesOff: {
+    icon: 'location-outline',
+    title: 'Location is switched off',
+    remedy: 'Switch on location in your phone’s settings, and Ambleline can draw your path.',
+  },
+  denied: {
+    icon: 'lock-closed-outline',
+    title: 'Location is not allowed',
+    remedy:
+      'Allow Ambleline to use your location, and it can draw your path. It stays on this phone.',
+  },
+  approximate: {
+    icon: 'radio-outline',
+    title: 'Location is approximate',
+    remedy:
+      'Switch on precise location for Ambleline. An approximate one is too rough to draw a path.',
+  },
+};
+
+/** Shows the system's prompt where it still can appear, and opens the system settings otherwise. */
+export async function requestLocationRemedy(
+  { location, lifecycle }: Pick<AppServices, 'location' | 'lifecycle'>,
+  problem: LocationProblem,
+): Promise<void> {
+  const { foreground, background } = await location.getAccess();
+  if (problem === 'denied' && foreground === 'undetermined') {
+    await location.requestForegroundPermission();
+  } else if (problem === 'foregroundOnly' && background === 'undetermined') {
+    await location.requestBackgroundPermission();
+  } else {
+    await lifecycle.openSystemSettings();
+  }
+}
