@@ -1,0 +1,119 @@
+import {
+  DEFAULT_ATTACHMENT_FIELDS,
+  MAX_NOTE_LENGTH,
+  type NoteAttachment,
+} from '@/lib/attachments/attachment';
+import type { Journal } from '@/lib/journal/journal';
+import type { RouteContent } from '@/lib/routes/routeContent';
+import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from '@/lib/routes/routeText';
+import {
+  computeRouteTotals,
+  computeTrackProfile,
+  type TrackProfile,
+} from '@/lib/routes/routeTotals';
+import { SMOOTHING_RADIUS } from '@/lib/track/speed';
+import type { TrackPoint } from '@/lib/track/trackPoint';
+
+import type { GpxWaypoint } from './gpxDocument';
+import type { ImportedWalk } from './importedWalks';
+import type { TimeSlicer } from './timeSlicer';
+import type { PlacedWaypoint } from './waypointPlacement';
+
+const FALLBACK_TITLE = 'Imported walk';
+
+/** The points beyond a batch on which its speeds depend: the smoothing window, and one neighbour. */
+const PROFILE_OVERLAP = SMOOTHING_RADIUS + 1;
+
+/** Cuts at `maxLength` UTF-16 units, and never inside a surrogate pair. */
+function truncateText(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd();
+}
+
+/** A version 8 UUID from the times and positions, so that it does not depend on the file's bytes. */
+async function deriveRouteId(
+  { crypto }: Journal,
+  points: readonly TrackPoint[],
+  slicer: TimeSlicer,
+): Promise<string> {
+  const values = new Float64Array(points.length * 3);
+  await slicer.runInBatches(points.length, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) {
+      const { t, lat, lon } = points[index]!;
+      values.set([t, lat, lon], index * 3);
+    }
+  });
+  const digest = await crypto.computeSha256(new Uint8Array(values.buffer));
+  return digest.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*$/, '$1-$2-8$3-8$4-$5');
+}
+
+async function computeProfileInBatches(
+  points: readonly TrackPoint[],
+  slicer: TimeSlicer,
+): Promise<TrackProfile> {
+  const profile: TrackProfile = { distancesM: [], speedsMps: [] };
+  await slicer.runInBatches(points.length, (startIndex, endIndex) => {
+    const firstIndex = Math.max(0, startIndex - PROFILE_OVERLAP);
+    const batchProfile = computeTrackProfile(points.slice(firstIndex, endIndex + PROFILE_OVERLAP));
+    const baseDistanceM = profile.distancesM[firstIndex] ?? 0;
+    for (let index = startIndex; index < endIndex; index++) {
+      profile.distancesM.push(baseDistanceM + batchProfile.distancesM[index - firstIndex]!);
+      profile.speedsMps.push(batchProfile.speedsMps[index - firstIndex]!);
+    }
+  });
+  return profile;
+}
+
+function buildNoteText({ name, description }: GpxWaypoint): string {
+  const text = description === '' || description === name ? name : `${name}\n${description}`;
+  return truncateText(text, MAX_NOTE_LENGTH);
+}
+
+export async function buildImportedRoute(
+  journal: Journal,
+  walk: ImportedWalk,
+  waypoints: readonly PlacedWaypoint[],
+  slicer: TimeSlicer,
+): Promise<RouteContent> {
+  const { points, pauses } = walk;
+  const routeId = await deriveRouteId(journal, points, slicer);
+  const profile = await computeProfileInBatches(points, slicer);
+  const times = { startedAt: points[0]!.t, endedAt: points.at(-1)!.t };
+  const importedAt = journal.clock.getTimeMs();
+
+  const attachments: NoteAttachment[] = [];
+  for (const { waypoint, t, pointIndex } of waypoints) {
+    attachments.push({
+      ...DEFAULT_ATTACHMENT_FIELDS,
+      id: journal.crypto.createUuid(),
+      routeId,
+      kind: 'note',
+      text: buildNoteText(waypoint),
+      t,
+      lat: waypoint.lat,
+      lon: waypoint.lon,
+      distanceM: profile.distancesM[pointIndex]!,
+      speedMps: profile.speedsMps[pointIndex]!,
+    });
+    await slicer.yieldWhenDue();
+  }
+
+  return {
+    route: {
+      id: routeId,
+      title: truncateText(walk.name.replace(/\s+/g, ' '), MAX_TITLE_LENGTH) || FALLBACK_TITLE,
+      description: truncateText(walk.description, MAX_DESCRIPTION_LENGTH) || null,
+      ...times,
+      utcOffsetMinutes: walk.utcOffsetMinutes ?? journal.clock.getUtcOffsetMinutes(times.startedAt),
+      status: 'saved',
+      createdAt: importedAt,
+      updatedAt: importedAt,
+      ...computeRouteTotals(times, points, pauses, profile),
+    },
+    points,
+    pauses,
+    attachments,
+  };
+}
