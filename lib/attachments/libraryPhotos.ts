@@ -8,6 +8,8 @@ import { getRoute } from '@/lib/routes/routeQueries';
 import type { SettingsService } from '@/lib/settings/settings';
 import type { Position } from '@/lib/track/trackPoint';
 
+import type { PhotoAttachment } from './attachment';
+import { ATTACHMENT_COLUMNS } from './attachmentQueries';
 import { addLibraryPhoto, deleteTemporaryFile, type MediaServices } from './mediaAttachments';
 import type { PhotoLibrary, PickedPhoto } from './photoLibrary';
 import { computeStampAtTime, loadMeasuredTrack } from './trackStamps';
@@ -26,6 +28,15 @@ interface NewPhoto {
 
 /** Scans overlap (foreground, stop, save), and each must see what the previous one added. */
 const enqueue = pLimit(1);
+
+/** Returns the route's auto-added and picked photos in time order. */
+export function listLibraryPhotos(reader: SqlReader, routeId: string): Promise<PhotoAttachment[]> {
+  return reader.selectAll(
+    `SELECT ${ATTACHMENT_COLUMNS} FROM attachments
+     WHERE route_id = ? AND kind = 'photo' AND origin = 'autoAdded' ORDER BY t, rowid`,
+    [routeId],
+  );
+}
 
 async function selectAssetIds(
   reader: SqlReader,
