@@ -1,0 +1,1 @@
+export { RouteDetailsScreen as default } from '@/components/routeDetails/RouteDetailsScreen';

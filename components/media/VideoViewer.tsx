@@ -1,0 +1,51 @@
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { useServices } from '@/components/services/servicesContext';
+import { useFormatter } from '@/components/services/useFormatter';
+import type { VideoAttachment } from '@/lib/attachments/attachment';
+import { resolveMediaUri } from '@/lib/journal/journal';
+import type { Route } from '@/lib/routes/route';
+
+import { getAttachmentLabel, getViewerCaption } from './attachmentText';
+import { useIsFileMissing } from './useIsFileMissing';
+import { ViewerFrame } from './ViewerFrame';
+import { ViewerMessage } from './ViewerMessage';
+
+interface VideoViewerProps {
+  route: Route;
+  video: VideoAttachment;
+}
+
+export function VideoViewer({ route, video }: VideoViewerProps): ReactElement {
+  const { journal, views } = useServices();
+  const formatter = useFormatter();
+  const isFocused = useIsFocused();
+  const isMissing = useIsFileMissing(video.fileUri);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function handleError(error: Error): void {
+    journal.logError(`Failed to play attachment ${video.id}`, error);
+    setHasFailed(true);
+  }
+
+  return (
+    <ViewerFrame
+      title={route.title}
+      caption={getViewerCaption(video, route.utcOffsetMinutes, formatter)}
+    >
+      {isMissing || hasFailed ? (
+        <ViewerMessage code={isMissing ? 'mediaMissing' : 'playbackFailed'} />
+      ) : (
+        // Unmounting stops the sound when another screen, such as Save Route, opens on top.
+        isFocused && (
+          <views.VideoView
+            uri={resolveMediaUri(journal, video.fileUri)}
+            accessibilityLabel={getAttachmentLabel(video, route.utcOffsetMinutes, formatter)}
+            onError={handleError}
+          />
+        )
+      )}
+    </ViewerFrame>
+  );
+}

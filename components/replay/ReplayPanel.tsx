@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Scrubber } from '@/components/media/Scrubber';
+import { WalkChart } from '@/components/report/WalkChart';
+import { IconButton } from '@/components/ui/IconButton';
+import { MapPanel } from '@/components/ui/MapPanel';
+import { Text } from '@/components/ui/Text';
+import { createThemedStyles } from '@/components/ui/theme';
+import type { ChartData } from '@/lib/report/chartLayout';
+import { RADIUS, SPACING } from '@/lib/theme/metrics';
+
+import type { Replay } from './useReplay';
+
+const BUTTONS = {
+  playing: { icon: 'pause', label: 'Pause replay' },
+  paused: { icon: 'play', label: 'Play replay' },
+  dragging: { icon: 'play', label: 'Play replay' },
+  finished: { icon: 'refresh', label: 'Replay again' },
+} as const;
+
+const AXIS_LABELS_HEIGHT = 21;
+const THUMB_SIZE = 14;
+
+interface ReplayPanelProps {
+  replay: Replay;
+  chart: ChartData;
+  utcOffsetMinutes: number;
+  /** The time of day and the distance at the playhead. */
+  positionText: string;
+  /** The line under `positionText`. */
+  statusText: string;
+  /** What a screen reader says for the playhead. */
+  valueText: string;
+}
+
+export function ReplayPanel({
+  replay,
+  chart,
+  utcOffsetMinutes,
+  positionText,
+  statusText,
+  valueText,
+}: ReplayPanelProps): ReactElement {
+  const styles = useStyles();
+  const { status, timeMs } = replay.state;
+  const { startMs, endMs } = chart.span;
+  const fraction = endMs > startMs ? (timeMs - startMs) / (endMs - startMs) : 0;
+
+  return (
+    <MapPanel style={styles.panel}>
+      <View style={styles.header}>
+        <View style={styles.texts}>
+          <Text variant="headline">{positionText}</Text>
+          <Text variant="supporting" color="onSurfaceVariant">
+            {statusText}
+          </Text>
+        </View>
+        <IconButton
+          {...BUTTONS[status]}
+          variant="primary"
+          size={56}
+          onPress={status === 'playing' ? replay.pause : replay.play}
+        />
+      </View>
+      <Scrubber
+        label="Replay position"
+        fraction={fraction}
+        valueText={valueText}
+        onDrag={(newFraction) => replay.seekToFraction(newFraction, 'dragging')}
+        onRelease={(newFraction) => replay.seekToFraction(newFraction, 'paused')}
+        onStep={replay.step}
+      >
+        <WalkChart data={chart} utcOffsetMinutes={utcOffsetMinutes} />
+        <View style={[styles.unplayed, { left: `${fraction * 100}%` }]} />
+        <View style={[styles.playhead, { left: `${fraction * 100}%` }]}>
+          <View style={[styles.thumb, status === 'dragging' && styles.draggedThumb]} />
+        </View>
+      </Scrubber>
+    </MapPanel>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: { gap: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+  unplayed: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: AXIS_LABELS_HEIGHT,
+    backgroundColor: colors.surface,
+    opacity: 0.5,
+  },
+  playhead: {
+    position: 'absolute',
+    top: 0,
+    bottom: AXIS_LABELS_HEIGHT,
+    width: 2,
+    marginLeft: -1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.primary,
+  },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginBottom: -THUMB_SIZE / 2,
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary,
+  },
+  draggedThumb: { transform: [{ scale: 1.7 }] },
+}));
