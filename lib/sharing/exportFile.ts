@@ -13,6 +13,12 @@ const MIME_TYPES = {
 
 export type ExportExtension = keyof typeof MIME_TYPES;
 
+export interface ExportControls {
+  signal?: AbortSignal;
+  /** Receives a fraction from 0 to 1. */
+  onProgress?(fraction: number): void;
+}
+
 /** At 4 bytes each, this leaves room for the prefix and extension in a 255-byte file name. */
 const MAX_NAME_CHARACTER_COUNT = 56;
 

@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { createThemedStyles } from '@/components/ui/theme';
+import { getMessageForCode } from '@/lib/errors/appError';
+import { describeContents } from '@/lib/sharing/draftText';
+import type { RouteSummary } from '@/lib/sharing/routeSummary';
+import { findRefusalCode } from '@/lib/sharing/shareDraft';
+import { PICTURE_MAP_SIZE } from '@/lib/sharing/summaryMap';
+import { RADIUS, SPACING } from '@/lib/theme/metrics';
+
+import { FilePreview } from './FilePreview';
+import { PDF_PREVIEW_WIDTH, PdfPreview } from './PdfPreview';
+import { PictureCard } from './PictureCard';
+import { ScaledView } from './ScaledView';
+
+interface PreviewFrameProps {
+  label: string;
+  contentWidth: number;
+  children: ReactNode;
+}
+
+function PreviewFrame({ label, contentWidth, children }: PreviewFrameProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible role="img" aria-label={label} style={styles.frame}>
+      <ScaledView contentWidth={contentWidth} style={styles.sheet}>
+        {children}
+      </ScaledView>
+    </View>
+  );
+}
+
+interface SharePreviewProps {
+  summary: RouteSummary;
+  pictureRef: Ref<View>;
+}
+
+/** Shows what an export holds and says so in words, or says why there is nothing to share. */
+export function SharePreview({ summary, pictureRef }: SharePreviewProps): ReactElement {
+  const styles = useStyles();
+  const { draft, formatter } = summary;
+  const refusalCode = findRefusalCode(draft);
+  if (refusalCode) {
+    return (
+      <Card style={styles.refusal}>
+        <EmptyState
+          icon="map-outline"
+          title="No path to share"
+          message={getMessageForCode(refusalCode)}
+        />
+      </Card>
+    );
+  }
+  return (
+    <View style={styles.preview}>
+      {draft.format === 'png' && (
+        <PreviewFrame label="Preview of the picture" contentWidth={PICTURE_MAP_SIZE.width}>
+          <PictureCard summary={summary} ref={pictureRef} />
+        </PreviewFrame>
+      )}
+      {draft.format === 'pdf' && (
+        <PreviewFrame label="Preview of the PDF" contentWidth={PDF_PREVIEW_WIDTH}>
+          <PdfPreview summary={summary} />
+        </PreviewFrame>
+      )}
+      {(draft.format === 'gpx' || draft.format === 'package') && <FilePreview summary={summary} />}
+      <Text variant="supporting" color="onSurfaceVariant">
+        {describeContents(draft, formatter)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  preview: { gap: SPACING.sm },
+  refusal: { padding: 0 },
+  frame: {
+    alignItems: 'center',
+    padding: SPACING.lg,
+    borderRadius: RADIUS.lg,
+    backgroundColor: colors.surfaceActive,
+  },
+  sheet: { maxWidth: 264, borderRadius: RADIUS.xs },
+}));

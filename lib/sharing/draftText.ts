@@ -1,0 +1,100 @@
+/** Tells the user what an export holds, and what it leaves out. */
+import type { Formatter } from '@/lib/format/formatter';
+
+import { listWaypoints } from './gpxDocument';
+import { isSummaryFormat, type ShareDraft } from './shareDraft';
+import { listMoods, listNotes, selectPdfPhotos, selectPictureNotes } from './summaryContent';
+
+function joinPhrases(phrases: readonly string[]): string {
+  if (phrases.length < 2) return phrases.join('');
+  return `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`;
+}
+
+function describeLine({ format, lineVisibility }: ShareDraft): string | null {
+  switch (lineVisibility) {
+    case 'whole':
+      return isSummaryFormat(format) ? 'the whole path' : 'every exact location with its time';
+    case 'trimmed':
+      return isSummaryFormat(format)
+        ? 'the path without its ends'
+        : 'exact locations and times away from the ends';
+    case 'shapeOnly':
+      return 'the shape of the path';
+    case 'allHidden':
+    case 'noTrack':
+      return null;
+  }
+}
+
+/** For each noun: how many the export holds, and how many it could choose from. */
+function countItems(draft: ShareDraft): [noun: string, count: number, totalCount?: number][] {
+  const moodCount = listMoods(draft).length;
+  const noteCount = listNotes(draft).length;
+  const countMedia = (kind: string): number =>
+    draft.mediaFiles.filter(({ attachment }) => attachment.kind === kind).length;
+  switch (draft.format) {
+    case 'png':
+      return [
+        ['mood', moodCount],
+        ['note', selectPictureNotes(draft).length, noteCount],
+      ];
+    case 'pdf':
+      return [
+        ['mood', moodCount],
+        ['note', noteCount],
+        ['photo', selectPdfPhotos(draft).length, countMedia('photo')],
+      ];
+    case 'gpx': {
+      const waypoints = listWaypoints(draft.content);
+      return [
+        ['mood', waypoints.filter(({ kind }) => kind === 'mood').length, moodCount],
+        ['note', waypoints.filter(({ text }) => text).length, noteCount],
+      ];
+    }
+    case 'package':
+      return [
+        ['mood', moodCount],
+        ['note', noteCount],
+        ['photo', countMedia('photo')],
+        ['video', countMedia('video')],
+        ['audio clip', countMedia('audio')],
+      ];
+  }
+}
+
+/** `Contains the title, the date, the whole path, 3 moods and 2 of 5 notes.` */
+export function describeContents(draft: ShareDraft, formatter: Formatter): string {
+  const items = countItems(draft)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count, totalCount = count]) =>
+      count < totalCount
+        ? `${formatter.formatNumber(count)} of ${formatter.formatCount(totalCount, noun)}`
+        : formatter.formatCount(count, noun),
+    );
+  const phrases = [
+    'the title',
+    draft.format !== 'png' && draft.content.route.description && 'your description',
+    draft.format !== 'gpx' && 'the date and figures',
+    describeLine(draft),
+    ...items,
+  ].filter((phrase) => typeof phrase === 'string');
+  return `Contains ${joinPhrases(phrases)}.`;
+}
+
+export function listNotices(draft: ShareDraft, formatter: Formatter): string[] {
+  const { format, options, lineVisibility, mediaFiles, missingFileCount, omittedVideoCount } =
+    draft;
+  const hasStrippedPhotos =
+    format === 'package' &&
+    options.hidesEnds &&
+    mediaFiles.some(({ attachment }) => attachment.kind === 'photo');
+  return [
+    lineVisibility === 'shapeOnly' &&
+      'Hiding the start and end would remove most of this walk, so it shows the whole shape with no map.',
+    hasStrippedPhotos && 'Photos lose their location and camera details.',
+    omittedVideoCount > 0 &&
+      `Leaves out ${formatter.formatCount(omittedVideoCount, 'video')}, because a video can hold its location.`,
+    missingFileCount > 0 &&
+      `Leaves out ${formatter.formatCount(missingFileCount, 'file')} no longer on your phone.`,
+  ].filter((notice) => notice !== false);
+}

@@ -1,0 +1,23 @@
+import { createCheckpoint } from '@/lib/archive/checkpoint';
+import type { FileStorage } from '@/lib/device/fileStorage';
+
+/** Writes `parts` as UTF-8, letting the screen update between them. */
+export async function writeTextFile(
+  fileStorage: FileStorage,
+  uri: string,
+  parts: Iterable<string>,
+  { signal, onPartWritten }: { signal?: AbortSignal; onPartWritten?(): void },
+): Promise<void> {
+  const passCheckpoint = createCheckpoint(signal);
+  const encoder = new TextEncoder();
+  const writer = await fileStorage.openWriter(uri);
+  try {
+    for (const part of parts) {
+      await writer.appendBytes(encoder.encode(part));
+      onPartWritten?.();
+      await passCheckpoint();
+    }
+  } finally {
+    await writer.close();
+  }
+}
