@@ -60,7 +60,11 @@ function createBundledLayers(colors: Colors): LayerSpecification[] {
       source: 'grid',
       'source-layer': 'dot',
       minzoom: WORLD_MAX_VISIBLE_ZOOM,
-      paint: { 'circle-color': colors.outline, 'circle-radius': 1.1 },
+      paint: {
+        'circle-color': colors.onSurfaceSubtle,
+        'circle-opacity': 0.38,
+        'circle-radius': 1.2,
+      },
     },
   ];
 }

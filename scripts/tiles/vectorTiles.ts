@@ -24,8 +24,11 @@ export function cutVectorTiles(
     const descendants = [0, 1, 2, 3].flatMap((quadrant) =>
       cutSubtree(z + 1, 2 * x + (quadrant % 2), 2 * y + Math.floor(quadrant / 2)),
     );
-    const bytes = fromGeojsonVt(Object.fromEntries(layers), { version: 2 });
-    return z < minZoom || bytes.length === 0 ? descendants : [{ z, x, y, bytes }, ...descendants];
+    // A tile can be empty while its descendants hold an island that is too small for its zoom.
+    const filledLayers = layers.filter(([, tile]) => tile!.features.length > 0);
+    if (z < minZoom || filledLayers.length === 0) return descendants;
+    const bytes = fromGeojsonVt(Object.fromEntries(filledLayers), { version: 2 });
+    return [{ z, x, y, bytes }, ...descendants];
   }
 
   return cutSubtree(0, 0, 0);
