@@ -8,7 +8,7 @@ module.exports = {
   bundleIdentifier: '.watch',
   deploymentTarget: '10.0',
   icon: '../../assets/images/icon.png',
-  images: { logo: '../../assets/images/logo.png' },
+  images: { logo: { '2x': '../../assets/images/logo.png' } },
   colors: { $accent: WATCH_COLORS.brandText, ...WATCH_COLORS },
   frameworks: ['SwiftUI', 'WatchConnectivity'],
 };
