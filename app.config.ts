@@ -5,9 +5,10 @@ import type { ExpoConfig } from 'expo/config';
 
 import { COLORS } from './lib/theme/colors';
 import { version } from './package.json';
+import { readBuildSettings } from './plugins/buildSettings';
 
 const APPLICATION_ID = 'com.ambleline.app';
-const BUILD_NUMBER = Number(process.env.BUILD_NUMBER || 1);
+const buildSettings = readBuildSettings(process.env);
 
 const PERMISSION_TEXTS = {
   locationWhileUsing:
@@ -35,13 +36,13 @@ const config: ExpoConfig = {
   primaryColor: COLORS.light.primary,
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: String(BUILD_NUMBER),
-    appleTeamId: process.env.APPLE_TEAM_ID,
+    buildNumber: String(buildSettings.buildNumber),
+    appleTeamId: buildSettings.appleTeamId,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: BUILD_NUMBER,
+    versionCode: buildSettings.buildNumber,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
@@ -116,8 +117,8 @@ const config: ExpoConfig = {
     './plugins/withoutBackgroundFetch',
   ],
   extra: {
-    mapTileUrl: process.env.MAP_TILE_URL || undefined,
-    mapTileAttribution: process.env.MAP_TILE_ATTRIBUTION || undefined,
+    mapTileUrl: buildSettings.mapTileUrl,
+    mapTileAttribution: buildSettings.mapTileAttribution,
   },
 };
 
