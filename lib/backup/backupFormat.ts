@@ -1,4 +1,7 @@
-/** The files of a backup; see docs/formats.md. Backup and restore check the same schemas. */
+/**
+ * The files of a backup; see docs/formats.md. Backup checks the same schemas as restore, so a rule
+ * here must hold for every row that the app can store.
+ */
 import { z } from 'zod';
 
 import { MAX_ENTRY_COUNT } from '@/lib/archive/centralDirectory';
@@ -16,8 +19,8 @@ export const SETTINGS_PATH = 'settings.json';
 export const ROUTES_DIRECTORY = 'routes/';
 export const MEDIA_DIRECTORY = 'media/';
 
-/** Years 1 to 9999, inside which every date can be formatted at any UTC offset. */
-const timeSchema = z.number().min(-62_135_596_800_000).max(253_402_300_799_999);
+/** Far enough inside the range of `Date` that any UTC offset can be added. */
+const timeSchema = z.number().min(-8e15).max(8e15);
 const latitudeSchema = z.number().min(-90).max(90);
 const longitudeSchema = z.number().min(-180).max(180);
 const quantitySchema = z.number().nonnegative();
