@@ -1,0 +1,1 @@
+export { MoodMapScreen as default } from '@/components/insights/MoodMapScreen';

@@ -1,0 +1,1 @@
+export { ReportOptionsScreen as default } from '@/components/insights/ReportOptionsScreen';

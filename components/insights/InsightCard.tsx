@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/lib/theme/metrics';
+
+interface InsightCardProps {
+  sentence: string;
+  /** The counts behind the sentence, or what is missing for one. */
+  detail?: string;
+  children: ReactNode;
+}
+
+export function InsightCard({ sentence, detail, children }: InsightCardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <Text role="heading" variant="section">
+          {sentence}
+        </Text>
+        {detail && (
+          <Text variant="supporting" color="onSurfaceVariant">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  heading: { gap: SPACING.xxs },
+});

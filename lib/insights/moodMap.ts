@@ -1,0 +1,75 @@
+import type { MoodEmoji } from '@/lib/attachments/moods';
+import type { SqlReader } from '@/lib/database/sqlConnection';
+import type { MapMarker } from '@/lib/map/markerClusters';
+import { parseRouteBounds, parseThumbnailRuns, type Route } from '@/lib/routes/route';
+import { unwrapLongitude, type Bounds } from '@/lib/track/geodesy';
+import type { SpeedRun } from '@/lib/track/speedRuns';
+
+import { selectForWalks, type Walk } from './walkQueries';
+
+/** Beyond this many walks, lines are thinned, so that the map's data grows more slowly. */
+const FULL_DETAIL_WALK_COUNT = 200;
+
+export interface MoodMarker extends MapMarker {
+  emoji: MoodEmoji;
+  t: number;
+  walk: Walk;
+}
+
+export interface MoodMap {
+  walkCount: number;
+  lineChunks: SpeedRun[][];
+  /** In time order. */
+  markers: MoodMarker[];
+  /** Null when no walk has a track and no mood has a position. */
+  bounds: Bounds | null;
+}
+
+function thinRun({ band, coordinates }: SpeedRun, stride: number): SpeedRun {
+  const lastIndex = coordinates.length - 1;
+  return {
+    band,
+    coordinates: coordinates.filter((_, index) => index % stride === 0 || index === lastIndex),
+  };
+}
+
+/** Takes the short way round, so that walks on both sides of the antimeridian stay together. */
+function mergeBounds(bounds: Bounds | null, [west, south, east, north]: Bounds): Bounds {
+  if (!bounds) return [west, south, east, north];
+  const lonShift = unwrapLongitude(west, (bounds[0] + bounds[2]) / 2) - west;
+  return [
+    Math.min(bounds[0], west + lonShift),
+    Math.min(bounds[1], south),
+    Math.max(bounds[2], east + lonShift),
+    Math.max(bounds[3], north),
+  ];
+}
+
+function listMarkers(walk: Walk): MoodMarker[] {
+  return walk.moods.flatMap(({ id, emoji, t, lat, lon }) =>
+    lat === null || lon === null ? [] : { id, emoji, t, lat, lon, walk },
+  );
+}
+
+/** Draws each walk from its thumbnail line, so it reads no track point. */
+export async function loadMoodMap(reader: SqlReader, walks: readonly Walk[]): Promise<MoodMap> {
+  const stride = Math.ceil(walks.length / FULL_DETAIL_WALK_COUNT);
+  const markers = walks.flatMap(listMarkers);
+  const lineChunks: SpeedRun[][] = [];
+  let bounds: Bounds | null = null;
+
+  await selectForWalks<Pick<Route, 'bboxJson' | 'thumbnailJson'>>(
+    reader,
+    walks,
+    `SELECT bbox_json AS bboxJson, thumbnail_json AS thumbnailJson FROM routes
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    (routes) => {
+      lineChunks.push(routes.flatMap(parseThumbnailRuns).map((run) => thinRun(run, stride)));
+      for (const routeBounds of routes.map(parseRouteBounds)) {
+        if (routeBounds) bounds = mergeBounds(bounds, routeBounds);
+      }
+    },
+  );
+  for (const { lat, lon } of markers) bounds = mergeBounds(bounds, [lon, lat, lon, lat]);
+  return { walkCount: walks.length, lineChunks, markers, bounds };
+}
