@@ -76,6 +76,7 @@ export function AddAttachmentSheets(props: AddFlowOptions): ReactElement {
         subtitle={subtitle}
         onClose={closeFlow}
         onFinish={flow.saveAudio}
+        onError={flow.showError}
       />
       <NoticeSheet
         {...permissionProps}

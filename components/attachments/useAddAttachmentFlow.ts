@@ -43,6 +43,7 @@ interface AddFlow {
   /** Null while closed. */
   step: AddStep | null;
   showMenu(): void;
+  showError(error: unknown): void;
   closeFlow(): void;
   chooseKind(kind: AttachmentKind): void;
   recordVideo(target: AttachmentTarget): void;
@@ -75,6 +76,10 @@ export function useAddAttachmentFlow(options: AddFlowOptions): AddFlow {
 
   const showMenu = (state?: MenuState): void => setStep({ name: 'menu', ...state });
 
+  function showError(error: unknown): void {
+    showMenu({ notice: { tone: 'error', message: getUserMessage(error) } });
+  }
+
   function closeFlow(): void {
     setStep(null);
     onClose();
@@ -95,6 +100,7 @@ export function useAddAttachmentFlow(options: AddFlowOptions): AddFlow {
       closeFlow();
     } catch (error) {
       journal.logError(`Failed to save a ${capture.kind} capture`, error);
+      if (step?.name === 'saveFailed') showToast(getUserMessage(error), 'error');
       setStep({ name: 'saveFailed', capture });
     }
   }
@@ -128,11 +134,9 @@ export function useAddAttachmentFlow(options: AddFlowOptions): AddFlow {
     await runCamera(kind, target);
   }
 
+  // Only one action runs at a time, so a double tap opens one camera.
   const menuAction = useAsyncAction(
-    (action: () => Promise<void>) =>
-      action().catch((error: unknown) =>
-        showMenu({ notice: { tone: 'error', message: getUserMessage(error) } }),
-      ),
+    (action: () => Promise<void>) => action().catch(showError),
     'unexpected',
   );
 
@@ -146,6 +150,7 @@ export function useAddAttachmentFlow(options: AddFlowOptions): AddFlow {
 
   return {
     step,
+    showError,
     closeFlow,
     saveMedia,
     saveTextEntry,

@@ -10,7 +10,6 @@ import {
 } from '@/lib/attachments/audioCapture';
 import type { AudioRecordingStatus } from '@/lib/attachments/audioRecorder';
 import { releaseCapture } from '@/lib/attachments/captures';
-import { getUserMessage } from '@/lib/errors/appError';
 
 import { METER_BAR_COUNT } from './LevelMeter';
 
@@ -19,9 +18,14 @@ export interface AudioProgress {
   levels: number[];
 }
 
+export interface AudioClipHandlers {
+  /** Saves the clip and closes the sheet. */
+  onFinish(result: AudioCaptureResult): Promise<void>;
+  onError(error: unknown): void;
+}
+
 interface AudioClip {
   phase: 'idle' | 'preparing' | 'recording' | 'saving';
-  errorMessage: string | null;
   /** Changes ten times a second, so only the meter subscribes to it. */
   progressStore: StoreApi<AudioProgress>;
   startClip(target: AttachmentTarget): Promise<void>;
@@ -33,10 +37,9 @@ interface AudioClip {
 const NO_PROGRESS: AudioProgress = { durationS: 0, levels: [] };
 
 /** Records one clip at a time and hands it to `onFinish`, also when the component unmounts. */
-export function useAudioClip(onFinish: (result: AudioCaptureResult) => Promise<void>): AudioClip {
+export function useAudioClip({ onFinish, onError }: AudioClipHandlers): AudioClip {
   const services = useServices();
   const [phase, setPhase] = useState<AudioClip['phase']>('idle');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [progressStore] = useState(() => createStore(() => NO_PROGRESS));
   const sessionRef = useRef<{ controller: AbortController; isDiscarded: boolean } | null>(null);
 
@@ -55,7 +58,6 @@ export function useAudioClip(onFinish: (result: AudioCaptureResult) => Promise<v
     const session = { controller: new AbortController(), isDiscarded: false };
     sessionRef.current = session;
     progressStore.setState(NO_PROGRESS);
-    setErrorMessage(null);
     setPhase('preparing');
     try {
       const result = await captureAudio(services, target, {
@@ -67,7 +69,7 @@ export function useAudioClip(onFinish: (result: AudioCaptureResult) => Promise<v
         await onFinish(result);
       } else if (result.capture) await releaseCapture(services.journal, result.capture);
     } catch (error) {
-      setErrorMessage(getUserMessage(error, 'microphoneUnavailable'));
+      onError(error);
     } finally {
       sessionRef.current = null;
       setPhase('idle');
@@ -83,5 +85,5 @@ export function useAudioClip(onFinish: (result: AudioCaptureResult) => Promise<v
     stopClip();
   }
 
-  return { phase, errorMessage, progressStore, startClip, stopClip, discardClip };
+  return { phase, progressStore, startClip, stopClip, discardClip };
 }
