@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { PermissionsAndroid, Platform } from 'react-native';
 
 import type { PermissionStatus } from '@/lib/device/permission';
 import type { LocationService } from '@/lib/recording/locationService';
@@ -31,6 +32,12 @@ function convertToStatus({ granted, canAskAgain }: Location.PermissionResponse):
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
+/** From Android 13 the recording notification needs it. Recording works whatever the answer. */
+async function requestNotificationPermission(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < 33) return;
+  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+}
+
 const hasStartedUpdates = (): Promise<boolean> =>
   Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME);
 
@@ -49,8 +56,11 @@ export const expoLocationService: LocationService = {
       areServicesEnabled,
     };
   },
-  requestForegroundPermission: async () =>
-    convertToStatus(await Location.requestForegroundPermissionsAsync()),
+  async requestForegroundPermission() {
+    const status = convertToStatus(await Location.requestForegroundPermissionsAsync());
+    if (status === 'granted') await requestNotificationPermission();
+    return status;
+  },
   requestBackgroundPermission: async () =>
     convertToStatus(await Location.requestBackgroundPermissionsAsync()),
   startUpdates: () => Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, TASK_OPTIONS),

@@ -1,0 +1,1 @@
+export { SaveRouteScreen as default } from '@/components/recording/SaveRouteScreen';
