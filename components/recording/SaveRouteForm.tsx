@@ -34,7 +34,7 @@ export function SaveRouteForm({ details, hasReachedTimeLimit }: SaveRouteFormPro
   const { requestUnlock } = usePaywall();
   const form = useRouteTextForm(route);
   const { validText } = form;
-  const [openSheet, setOpenSheet] = useState<'mood' | 'discard' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'add' | 'discard' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   useAndroidBackButton(openSheet === null, () => setOpenSheet('discard'));
 
@@ -68,10 +68,10 @@ export function SaveRouteForm({ details, hasReachedTimeLimit }: SaveRouteFormPro
         <RouteStatistics route={route} />
         <RouteTextFields form={form} />
         <Button
-          label="Add how you feel now"
+          label="Add a closing mood or note"
           icon="happy-outline"
           variant="secondary"
-          onPress={() => setOpenSheet('mood')}
+          onPress={() => setOpenSheet('add')}
         />
         <AutoAddedPhotosReview routeId={route.id} />
       </ScreenContent>
@@ -94,12 +94,7 @@ export function SaveRouteForm({ details, hasReachedTimeLimit }: SaveRouteFormPro
           />
         </View>
       </ScreenFooter>
-      <AddAttachmentSheets
-        routeId={route.id}
-        kind="mood"
-        isOpen={openSheet === 'mood'}
-        onClose={closeSheet}
-      />
+      <AddAttachmentSheets routeId={route.id} isOpen={openSheet === 'add'} onClose={closeSheet} />
       <ConfirmSheet
         isOpen={openSheet === 'discard'}
         onClose={closeSheet}
