@@ -9,12 +9,13 @@ import {
   type Size,
 } from '@/lib/map/camera';
 import type { MapViewProps } from '@/lib/map/mapView';
-import type { Bounds } from '@/lib/track/geodesy';
+import { computeDistanceM, type Bounds } from '@/lib/track/geodesy';
 import type { Position } from '@/lib/track/trackPoint';
 
 const FOLLOW_ZOOM = 15.4;
-/** With nothing to show, a walking zoom gives the plain background instead of a world map. */
-const EMPTY_CAMERA: MapCamera = { center: { lat: 0, lon: 0 }, zoom: FOLLOW_ZOOM };
+/** With no target: an empty part of the Sahara, which any tiles draw as the plain background. */
+const EMPTY_CAMERA: MapCamera = { center: { lat: 21, lon: 12 }, zoom: FOLLOW_ZOOM };
+const ON_TARGET_DISTANCE_M = 1000;
 
 export type CameraTarget = { bounds: Bounds } | { position: Position } | null;
 
@@ -42,7 +43,7 @@ export function useMapCamera(
 ): MapCameraControl {
   const isMotionReduced = useReducedMotion();
   const [userCamera, setUserCamera] = useState<MapCamera | null>(null);
-  const [hasShownTarget, setHasShownTarget] = useState(false);
+  const [isOnTarget, setIsOnTarget] = useState(false);
 
   const { center, zoom } = userCamera ?? computeTargetCamera(target, size, padding);
   const camera = useMemo(
@@ -50,7 +51,7 @@ export function useMapCamera(
     [center.lat, center.lon, zoom],
   );
   // The first move is a jump, or the map would glide across the world to the first position.
-  const automaticTransition = hasShownTarget && !isMotionReduced ? 'ease' : 'jump';
+  const automaticTransition = target && isOnTarget && !isMotionReduced ? 'ease' : 'jump';
 
   return {
     viewProps: {
@@ -59,7 +60,10 @@ export function useMapCamera(
       onGestureStart: () => setUserCamera((currentCamera) => currentCamera ?? camera),
       onCameraSettle(settledCamera) {
         setUserCamera((currentCamera) => currentCamera && settledCamera);
-        setHasShownTarget(target !== null);
+        setIsOnTarget(
+          target !== null &&
+            computeDistanceM(settledCamera.center, camera.center) < ON_TARGET_DISTANCE_M,
+        );
       },
     },
     isMovedByUser: userCamera !== null,

@@ -1,9 +1,8 @@
+import { createMapStyle, type StreetTiles } from '@/lib/map/mapStyle';
+import type { MapViewProps } from '@/lib/map/mapView';
 import type { Map as GlMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-
-import { createMapStyle, type StreetTiles } from '@/lib/map/mapStyle';
-import type { MapViewProps } from '@/lib/map/mapView';
 
 import { BUNDLED_TILES, FIXTURE_STREET_TILES, streetTilesEnabledStore } from './browserTiles';
 import { createGlMap } from './createGlMap';
@@ -48,7 +47,11 @@ function GlMapView(
     // A wheel zoom can start with no `originalEvent`.
     map.on('wheel', () => handleGestureStart());
     map.on('moveend', () => handleMoveEnd(map));
-    return () => map.remove();
+    return () => {
+      setLoadedMap(null);
+      // React cleans up a parent first, and the content still has to remove its layers.
+      setTimeout(() => map.remove());
+    };
   }, []);
 
   return (

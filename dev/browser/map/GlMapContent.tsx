@@ -1,8 +1,3 @@
-import { Marker, type AddLayerObject, type GeoJSONSource, type Map as GlMap } from 'maplibre-gl';
-import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { createPortal } from 'react-dom';
-import { Pressable, View } from 'react-native';
-
 import {
   CAMERA_EASE_DURATION_MS,
   type LineStyle,
@@ -11,6 +6,10 @@ import {
 } from '@/lib/map/mapView';
 import { createLineSource, createPinSource, type RouteSource } from '@/lib/map/routeLayers';
 import type { SpeedRun } from '@/lib/track/speedRuns';
+import { Marker, type AddLayerObject, type GeoJSONSource, type Map as GlMap } from 'maplibre-gl';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { createPortal } from 'react-dom';
+import { Pressable, View } from 'react-native';
 
 function useSource(map: GlMap, source: RouteSource): void {
   const [{ id, layers }] = useState(source);
@@ -18,8 +17,6 @@ function useSource(map: GlMap, source: RouteSource): void {
     map.addSource(id, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
     for (const { layer, beforeId } of layers) map.addLayer(layer as AddLayerObject, beforeId);
     return () => {
-      // React cleans up a parent first, and a removed map has no sources.
-      if (!map.getSource(id)) return;
       for (const { layer } of layers) map.removeLayer(layer.id);
       map.removeSource(id);
     };
