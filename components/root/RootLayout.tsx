@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { PaywallProvider } from '@/components/billing/PaywallProvider';
 import { AppLockGate } from '@/components/lock/AppLockGate';
+import { useRecordingNavigation } from '@/components/recording/useRecordingNavigation';
 import { useServices } from '@/components/services/servicesContext';
 import { useSettings } from '@/components/services/useSettings';
 import { useTheme } from '@/components/ui/theme';
@@ -30,6 +31,12 @@ function ScreenStack(): ReactElement {
   );
 }
 
+/** A component of its own, because the hook renders again on each navigation. */
+function RecordingNavigation(): null {
+  useRecordingNavigation();
+  return null;
+}
+
 export function RootLayout(): ReactElement {
   const { billing } = useServices();
 
@@ -42,6 +49,7 @@ export function RootLayout(): ReactElement {
     <AppLockGate>
       <PaywallProvider>
         <ScreenStack />
+        <RecordingNavigation />
       </PaywallProvider>
       <ToastHost />
     </AppLockGate>

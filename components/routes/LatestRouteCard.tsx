@@ -62,7 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
   target: { paddingHorizontal: PAGE_GUTTER, backgroundColor: colors.background },
   card: { padding: 0 },
   pressed: { backgroundColor: colors.surfaceActive },
-  map: { flexGrow: 0, flexBasis: 176 },
+  map: { height: 176 },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

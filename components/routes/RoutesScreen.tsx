@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { FreeTierNotice } from '@/components/billing/FreeTierNotice';
+import { RecordingBar } from '@/components/recording/RecordingBar';
+import { StartButton } from '@/components/recording/StartButton';
 import { useServices } from '@/components/services/servicesContext';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,7 +20,11 @@ import { RouteList } from './RouteList';
 import { useRoutePages } from './useRoutePages';
 
 export function RoutesScreen(): ReactElement {
-  const { database } = useServices().journal;
+  const {
+    journal: { database },
+    recorder,
+  } = useServices();
+  const isIdle = useStore(recorder.store, ({ status }) => status === 'idle');
   const { query, loadNextPage } = useRoutePages(
     useCallback((request: PageRequest) => listRoutesByMonth(database, request), [database]),
   );
@@ -65,7 +72,8 @@ export function RoutesScreen(): ReactElement {
         </ScreenContent>
       )}
       <ScreenFooter hasSurface={hasRoutes}>
-        <FreeTierNotice />
+        {isIdle && <FreeTierNotice />}
+        {isIdle ? <StartButton /> : <RecordingBar />}
       </ScreenFooter>
     </Screen>
   );

@@ -11,6 +11,10 @@ const PORTAL_HOST_NAME = 'sheets';
 
 const useOpenSheetCount = create(() => 0);
 
+export function useHasOpenSheet(): boolean {
+  return useOpenSheetCount((count) => count > 0);
+}
+
 /**
  * A bottom sheet that fits its content and scrolls when that is too tall. Its children mount anew
  * each time it opens. They render in `SheetHost`, outside the context of the calling screen.
@@ -49,7 +53,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
 /** Draws sheets above `children`, which it hides from screen readers while one is open. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
-  const hasOpenSheet = useOpenSheetCount((count) => count > 0);
+  const hasOpenSheet = useHasOpenSheet();
   return (
     <PortalProvider shouldAddRootHost={false}>
       <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.content}>

@@ -9,7 +9,10 @@ export type QueryState<Data> =
  * Calls `load` on mount and whenever it or `revision` changes, so memoize it with `useCallback`.
  * The previous data stays until the next has loaded.
  */
-export function useAsyncQuery<Data>(load: () => Promise<Data>, revision = 0): QueryState<Data> {
+export function useAsyncQuery<Data>(
+  load: () => Promise<Data>,
+  revision?: number | string,
+): QueryState<Data> {
   const [state, setState] = useState<QueryState<Data>>({ status: 'loading' });
   const [retryCount, setRetryCount] = useState(0);
 

@@ -18,6 +18,7 @@ const USER_MESSAGES = {
 
   attachmentWriteFailed: 'Could not save item',
   mediaMissing: 'This file is no longer on your phone. The rest of the walk is safe.',
+  photoUnreadable: 'This photo could not be opened. The rest of the walk is safe.',
   playbackFailed: 'This file could not be played. The rest of the walk is safe.',
   cameraUnavailable: 'The camera could not open. Your walk is safe. Please try again.',
   microphoneUnavailable: 'The microphone could not start. Another app may be using it.',

@@ -1,4 +1,5 @@
-import { addLibraryPhotos } from '@/lib/attachments/autoAdd';
+import { startCaptureRecovery } from '@/lib/attachments/captures';
+import { addLibraryPhotos } from '@/lib/attachments/libraryPhotos';
 import { createBilling, type Billing } from '@/lib/billing/billing';
 import { openDatabase } from '@/lib/database/database';
 import { createJournal, type Journal } from '@/lib/journal/journal';
@@ -41,6 +42,7 @@ async function createAppServices(device: DeviceServices): Promise<AppServices> {
     addLibraryPhotos: (routeId) => addLibraryPhotos(dependencies, routeId),
   });
   connectWatch({ ...dependencies, recorder });
+  void startCaptureRecovery(dependencies);
   return {
     ...dependencies,
     recorder,

@@ -1,0 +1,5 @@
+import { defineConfig } from '@playwright/test';
+
+import { previewConfig } from '../helpers/playwrightConfig';
+
+export default defineConfig(previewConfig);
