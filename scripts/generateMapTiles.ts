@@ -13,7 +13,7 @@ import { cutVectorTiles } from './tiles/vectorTiles';
 
 const OUTPUT_DIRECTORY = 'assets/tiles';
 const WORLD_MAX_ZOOM = 5;
-const DOTS_PER_TILE_EDGE = 28;
+const DOTS_PER_TILE_EDGE = 32;
 
 /** Removes the 360° jumps at the antimeridian, which would draw bands across the map. */
 function unwrapLine(line: Position[]): Position[] {

@@ -62,8 +62,8 @@ function createBundledLayers(colors: Colors): LayerSpecification[] {
       minzoom: WORLD_MAX_VISIBLE_ZOOM,
       paint: {
         'circle-color': colors.onSurfaceSubtle,
-        'circle-opacity': 0.38,
-        'circle-radius': 1.2,
+        'circle-opacity': 0.34,
+        'circle-radius': 1.6,
       },
     },
   ];
@@ -94,6 +94,7 @@ function createStreetLayers(colors: Colors): LayerSpecification[] {
     {
       ...createLine('ground', colors.mapLand, interpolateWidth(24, 280)),
       filter: matchClasses('primary', 'secondary', 'tertiary', 'minor'),
+      layout: { 'line-cap': 'square', 'line-join': 'bevel' },
     },
     { ...createFill('grass', 'landcover', colors.mapPark), filter: matchClasses('grass') },
     { ...createFill('wood', 'landcover', colors.mapWood), filter: matchClasses('wood') },
@@ -106,7 +107,12 @@ function createStreetLayers(colors: Colors): LayerSpecification[] {
       'source-layer': 'waterway',
       filter: ['!=', ['get', 'brunnel'], 'tunnel'],
     },
-    { ...createFill('building', 'building', colors.mapBuilding), minzoom: 12.5 },
+    {
+      ...createFill('building', 'building', colors.mapBuilding),
+      minzoom: 12.5,
+      // Antialiasing draws every outline as well, and at this contrast it cannot be seen.
+      paint: { 'fill-color': colors.mapBuilding, 'fill-antialias': false },
+    },
     {
       ...footpath,
       minzoom: 12.5,

@@ -1,6 +1,6 @@
+import { unwrapLongitude } from '@/lib/track/geodesy';
 import type { Coordinate, SpeedRun } from '@/lib/track/speedRuns';
 import type { Position } from '@/lib/track/trackPoint';
-import { unwrapLongitude } from '@/lib/track/geodesy';
 
 import type { MapPin } from './mapView';
 
