@@ -6,7 +6,7 @@ import type { Settings } from '@/lib/settings/settings';
 import { offsetPosition } from '@/lib/track/geodesy';
 import { startTestRecording, type TestRecorder } from '@/test/helpers/testRecorder';
 
-const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 60);
+const RUN_COUNT = 60;
 
 const stepArbitrary = fc.oneof(
   {

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { RouteThumbnail } from '@/components/map/RouteThumbnail';
+import { FakeMapView } from '@/dev/fakes/FakeMapView';
+import { startWalkOnScreen } from '@/test/helpers/recordingScreens';
+import { flushPendingWork, press } from '@/test/helpers/renderApp';
+import { createTestDevice, type TestDevice } from '@/test/helpers/testDevice';
+import { insertSyntheticRoute } from '@/test/helpers/testJournal';
+
+// Both are replaced by spies, which count their renders.
+jest.mock('@/dev/fakes/FakeMapView', () => ({ FakeMapView: jest.fn(() => null) }));
+jest.mock('@/components/map/RouteThumbnail', () => ({ RouteThumbnail: jest.fn(() => null) }));
+
+/** Lets six seconds show on the timer, which is long enough to include a checkpoint. */
+async function countRendersDuringTicks(device: TestDevice, component: unknown) {
+  const { calls } = (component as jest.Mock).mock;
+  await flushPendingWork();
+  const initialRenderCount = calls.length;
+  expect(initialRenderCount).toBeGreaterThan(0);
+  for (let elapsedS = 1; elapsedS <= 6; elapsedS++) {
+    device.clock.advanceTime(1000);
+    await screen.findByText(`0:0${elapsedS}`);
+  }
+  return calls.length - initialRenderCount;
+}
+
+describe('a timer tick', () => {
+  it('does not render the map of Recording', async () => {
+    const device = await createTestDevice();
+    await startWalkOnScreen(device);
+
+    expect(await countRendersDuringTicks(device, FakeMapView)).toBe(0);
+  });
+
+  it('does not render the list of Routes', async () => {
+    const device = await createTestDevice();
+    await insertSyntheticRoute(device.journal, { id: 'a' });
+    await insertSyntheticRoute(device.journal, { id: 'b' });
+    await startWalkOnScreen(device);
+    await press('Back to Routes');
+
+    expect(await countRendersDuringTicks(device, RouteThumbnail)).toBe(0);
+  });
+});
