@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import type { ZipEntry } from '@/lib/archive/centralDirectory';
 import { ZipFormatError } from '@/lib/archive/zipFormatError';
 import { createZipReader, type ZipReader } from '@/lib/archive/zipReader';
-import { joinUri, type FileChecksums } from '@/lib/device/fileStorage';
+import { joinUri } from '@/lib/device/fileStorage';
 import { AppError } from '@/lib/errors/appError';
 import type { Journal } from '@/lib/journal/journal';
 
@@ -22,13 +22,16 @@ export interface BackupReader {
   /** Checks presence and size only, without reading the content. */
   checkFileExists(file: ListedFile): void;
   readJson<Value>(file: ListedFile, schema: z.ZodType<Value>): Promise<Value>;
-  /** With a null `destinationUri`, verifies the file and keeps nothing. */
-  extractFile(
-    file: ListedFile,
-    destinationUri: string | null,
-    onChunkWritten: (sizeBytes: number) => void,
+  extractFiles(
+    files: readonly ListedFile[],
+    getDestinationUri: (file: ListedFile) => string,
+    onChunkWritten: ChunkListener,
   ): Promise<void>;
+  /** Extracts `file` only to check it, and keeps nothing. */
+  verifyFile(file: ListedFile, onChunkWritten: ChunkListener): Promise<void>;
 }
+
+type ChunkListener = (sizeBytes: number) => void;
 
 export function createDamageError(message: string, cause?: unknown): AppError {
   return new AppError('backupDamaged', message, { cause });
@@ -109,12 +112,11 @@ function createBackupReader(
     return entry;
   }
 
-  /** Hashes the written file, and so also detects a fault in the write. */
   async function extractEntry(
     entry: ZipEntry,
     destinationUri: string,
-    onChunkWritten?: (sizeBytes: number) => void,
-  ): Promise<FileChecksums> {
+    onChunkWritten?: ChunkListener,
+  ): Promise<void> {
     const writer = await fileStorage.openWriter(destinationUri);
     try {
       await zipReader.streamEntry(entry, async (chunk) => {
@@ -124,15 +126,21 @@ function createBackupReader(
     } finally {
       await writer.close();
     }
-    return fileStorage.computeChecksums(destinationUri);
+  }
+
+  /** Hashes the written file, and so also detects a fault in the write. */
+  async function checkExtractedFile(file: ListedFile, uri: string): Promise<void> {
+    const { sha256 } = await fileStorage.computeChecksums(uri);
+    checkValue(file.path, 'sha256', file.sha256, sha256);
   }
 
   return {
     async readManifest() {
       const entry = getEntry(MANIFEST_PATH);
       checkJsonSize(entry);
+      await extractEntry(entry, scratchUri);
       // The manifest cannot list its own SHA-256, so the archive's CRC protects it.
-      const { crc32 } = await extractEntry(entry, scratchUri);
+      const { crc32 } = await fileStorage.computeChecksums(scratchUri);
       checkValue(MANIFEST_PATH, 'crc32', entry.crc32, crc32);
       return parseJson(MANIFEST_PATH, await fileStorage.readFile(scratchUri), manifestSchema);
     },
@@ -144,10 +152,27 @@ function createBackupReader(
       checkValue(file.path, 'sha256', file.sha256, await crypto.computeSha256(bytes));
       return parseJson(file.path, bytes, schema);
     },
-    async extractFile(file, destinationUri, onChunkWritten) {
-      const entry = getListedEntry(file);
-      const { sha256 } = await extractEntry(entry, destinationUri ?? scratchUri, onChunkWritten);
-      checkValue(file.path, 'sha256', file.sha256, sha256);
+    async extractFiles(files, getDestinationUri, onChunkWritten) {
+      // Hashing runs off the JS thread, so each file is checked while the next are extracted.
+      const errors: unknown[] = [];
+      let pendingChecks = Promise.resolve();
+      try {
+        for (const file of files) {
+          if (errors.length > 0) break;
+          const uri = getDestinationUri(file);
+          await extractEntry(getListedEntry(file), uri, onChunkWritten);
+          pendingChecks = pendingChecks
+            .then(() => checkExtractedFile(file, uri))
+            .catch((error: unknown) => void errors.push(error));
+        }
+      } finally {
+        await pendingChecks;
+      }
+      if (errors.length > 0) throw errors[0];
+    },
+    async verifyFile(file, onChunkWritten) {
+      await extractEntry(getListedEntry(file), scratchUri, onChunkWritten);
+      await checkExtractedFile(file, scratchUri);
     },
   };
 }

@@ -63,11 +63,12 @@ export async function restoreBackup(
   const replacedPaths = await runWithBackupReader(journal, backup.archiveUri, signal, (reader) => {
     async function extractMedia(): Promise<void> {
       // Skipped media is verified too: the user may rely on this backup after a merge has passed.
-      for (const file of skippedMedia) await reader.extractFile(file, null, progress.addMediaBytes);
-      for (const file of addedMedia) {
-        const uri = resolveMediaUri(journal, getLocalPath(mediaDirectory, file.path));
-        await reader.extractFile(file, uri, progress.addMediaBytes);
-      }
+      for (const file of skippedMedia) await reader.verifyFile(file, progress.addMediaBytes);
+      await reader.extractFiles(
+        addedMedia,
+        (file) => resolveMediaUri(journal, getLocalPath(mediaDirectory, file.path)),
+        progress.addMediaBytes,
+      );
     }
 
     async function writeRows(transaction: SqlWriter): Promise<string[]> {

@@ -149,3 +149,15 @@ export function flipBitIn(archiveBytes: Uint8Array, text: string) {
   bytes[offset + text.length - 1]! ^= 1;
   return bytes;
 }
+
+/** Keeps `computeChecksums` pending for each URI that matches, until the result is called. */
+export function suspendChecksums({ fileStorage }: Journal, uriPattern: RegExp) {
+  const { computeChecksums } = fileStorage;
+  let resume = () => {};
+  const resumption = new Promise<void>((resolve) => (resume = resolve));
+  fileStorage.computeChecksums = async (uri) => {
+    if (uriPattern.test(uri)) await resumption;
+    return computeChecksums(uri);
+  };
+  return resume;
+}
