@@ -12,7 +12,7 @@ import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { AudioClipPlayer } from './AudioClipPlayer';
 import { MediaThumbnail } from './MediaThumbnail';
-import { useIsFileMissing } from './useIsFileMissing';
+import { useFileStatus } from './useFileStatus';
 
 interface AttachmentBodyProps<Kind = Attachment> {
   attachment: Kind;
@@ -29,9 +29,9 @@ function MediaBody({
   onOpenMedia,
 }: AttachmentBodyProps<MediaAttachment>): ReactElement {
   const { colors } = useTheme();
-  const isMissing = useIsFileMissing(attachment.fileUri);
+  const fileStatus = useFileStatus(attachment.fileUri);
 
-  if (isMissing) {
+  if (fileStatus === 'missing') {
     return <Banner icon="alert-circle-outline" message={getMessageForCode('mediaMissing')} />;
   }
   if (attachment.kind === 'audio') {

@@ -62,7 +62,7 @@ export function AttachmentPreviewSheet({
         </View>
       </View>
       <Button
-        variant="secondary"
+        variant="ghost"
         label={getActionsLabel(attachment)}
         onPress={() => onOpenActions(attachment)}
       />

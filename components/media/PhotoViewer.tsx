@@ -13,7 +13,7 @@ import { SPACING } from '@/lib/theme/metrics';
 
 import { getViewerCaption } from './attachmentText';
 import { Pager } from './Pager';
-import { useIsFileMissing } from './useIsFileMissing';
+import { useFileStatus } from './useFileStatus';
 import { ViewerFrame } from './ViewerFrame';
 import { ViewerMessage } from './ViewerMessage';
 
@@ -23,11 +23,12 @@ const MAX_ZOOM_SCALE = 4;
 
 function PhotoPage({ photo, pageSize }: { photo: PhotoAttachment; pageSize: Size }): ReactElement {
   const { journal } = useServices();
-  const isMissing = useIsFileMissing(photo.fileUri);
+  const fileStatus = useFileStatus(photo.fileUri);
   const [hasFailed, setHasFailed] = useState(false);
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
 
-  if (isMissing) return <ViewerMessage code="mediaMissing" />;
+  if (fileStatus === 'checking') return <View style={pageSize} />;
+  if (fileStatus === 'missing') return <ViewerMessage code="mediaMissing" />;
   if (hasFailed) return <ViewerMessage code="photoUnreadable" />;
   return (
     <Image
@@ -79,6 +80,7 @@ export function PhotoViewer({ route, photos, initialIndex }: PhotoViewerProps): 
         onLayout={({ nativeEvent: { layout } }) =>
           setPageSize({ width: layout.width, height: layout.height })
         }
+        testID="photo-gallery"
         style={styles.gallery}
       >
         {pageSize && (

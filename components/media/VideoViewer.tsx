@@ -8,7 +8,7 @@ import { resolveMediaUri } from '@/lib/journal/journal';
 import type { Route } from '@/lib/routes/route';
 
 import { getAttachmentLabel, getViewerCaption } from './attachmentText';
-import { useIsFileMissing } from './useIsFileMissing';
+import { useFileStatus } from './useFileStatus';
 import { ViewerFrame } from './ViewerFrame';
 import { ViewerMessage } from './ViewerMessage';
 
@@ -21,7 +21,7 @@ export function VideoViewer({ route, video }: VideoViewerProps): ReactElement {
   const { journal, views } = useServices();
   const formatter = useFormatter();
   const isFocused = useIsFocused();
-  const isMissing = useIsFileMissing(video.fileUri);
+  const fileStatus = useFileStatus(video.fileUri);
   const [hasFailed, setHasFailed] = useState(false);
 
   function handleError(error: Error): void {
@@ -34,17 +34,15 @@ export function VideoViewer({ route, video }: VideoViewerProps): ReactElement {
       title={route.title}
       caption={getViewerCaption(video, route.utcOffsetMinutes, formatter)}
     >
-      {isMissing || hasFailed ? (
-        <ViewerMessage code={isMissing ? 'mediaMissing' : 'playbackFailed'} />
-      ) : (
-        // Unmounting stops the sound when another screen, such as Save Route, opens on top.
-        isFocused && (
-          <views.VideoView
-            uri={resolveMediaUri(journal, video.fileUri)}
-            accessibilityLabel={getAttachmentLabel(video, route.utcOffsetMinutes, formatter)}
-            onError={handleError}
-          />
-        )
+      {fileStatus === 'missing' && <ViewerMessage code="mediaMissing" />}
+      {hasFailed && <ViewerMessage code="playbackFailed" />}
+      {/* Unmounting stops the sound when another screen, such as Save Route, opens on top. */}
+      {fileStatus === 'present' && !hasFailed && isFocused && (
+        <views.VideoView
+          uri={resolveMediaUri(journal, video.fileUri)}
+          accessibilityLabel={getAttachmentLabel(video, route.utcOffsetMinutes, formatter)}
+          onError={handleError}
+        />
       )}
     </ViewerFrame>
   );

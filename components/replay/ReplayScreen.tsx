@@ -53,7 +53,7 @@ function ReplayPage(details: RouteDetails): ReactElement {
     [attachments, passedCount],
   );
   const shownAttachment = passedAttachments.at(-1);
-  const location = getLocation(timeMs);
+  const location = useMemo(() => getLocation(timeMs), [getLocation, timeMs]);
   const positionText = formatTimeAndDistance(
     { t: timeMs, distanceM: location?.distanceM ?? null },
     utcOffsetMinutes,

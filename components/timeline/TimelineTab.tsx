@@ -47,7 +47,7 @@ export function TimelineTab({ route, attachments, track, onAdd }: TimelineTabPro
           <EmptyState
             icon="happy-outline"
             title="Nothing here yet"
-            message="Moods, notes and media from this walk appear here. You can still add how it ended."
+            message="This walk has no moods, notes or media. You can still add how it felt."
             action={{ label: ADD_LABEL, onPress: onAdd }}
           />
         </ScreenContent>

@@ -15,6 +15,8 @@ const VALENCE_STEP = 22;
 const SPEED_LABEL_HEIGHT = 20;
 const SPEED_AREA_HEIGHT = 44;
 const MIN_PAUSE_WIDTH = 2;
+/** The least speed at the top of the scale, so that a slow, even walk does not fill the chart. */
+const MIN_SCALE_SPEED_MPS = 2;
 
 export interface MoodPoint {
   id: string;
@@ -93,7 +95,10 @@ export function computeChartLayout(
   const height = hasSpeed
     ? moodHeight + SPEED_LABEL_HEIGHT + SPEED_AREA_HEIGHT
     : Math.max(moodHeight + SPEED_LABEL_HEIGHT / 2, SPEED_AREA_HEIGHT);
-  const maxSpeedMps = max(speedProfile.flat(), ({ speedMps }) => speedMps) || 1;
+  const maxSpeedMps = Math.max(
+    MIN_SCALE_SPEED_MPS,
+    max(speedProfile.flat(), ({ speedMps }) => speedMps) ?? 0,
+  );
   const scaleSpeed = scaleLinear([0, maxSpeedMps], [height, height - SPEED_AREA_HEIGHT]);
   const drawSpeedArea = area<SpeedSample>(
     ({ t }) => scaleTime(t),
