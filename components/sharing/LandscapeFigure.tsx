@@ -10,7 +10,7 @@ import { COLORS } from '@/lib/theme/colors';
 import { MoodMarker } from './MoodMarker';
 
 const TRAIL_PATH =
-  'M40 300C50 280 60 268 84 262S150 262 168 244S190 212 222 208S268 200 278 176S286 150 312 142';
+  'M44 288C52 274 60 268 84 262S150 262 168 244S190 212 222 208S268 200 278 176S286 150 312 142';
 /** Points on `TRAIL_PATH`, from its near end. */
 const TRAIL_STOPS = [
   { x: 84, y: 262 },
@@ -31,8 +31,8 @@ export function LandscapeFigure({ moods }: { moods: readonly MoodAttachment[] })
       <Svg {...PICTURE_MAP_SIZE}>
         <Rect {...PICTURE_MAP_SIZE} fill={colors.primaryContainer} />
         <Circle cx={212} cy={78} r={28} fill={colors.onOverlayAccent} />
-        <Path d="M0 160C60 112 110 118 170 156S280 104 360 124V300H0Z" fill={colors.mapPark} />
-        <Path d="M0 218C80 182 170 186 240 222S330 240 360 232V300H0Z" fill={colors.mapWood} />
+        <Path d="M0 160C60 112 110 118 170 156S280 104 360 124V288H0Z" fill={colors.mapPark} />
+        <Path d="M0 218C80 182 170 186 240 222S330 240 360 232V288H0Z" fill={colors.mapWood} />
         <Path
           d={TRAIL_PATH}
           fill="none"

@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/components/services/servicesContext';
 import { countMoods } from '@/lib/attachments/moods';
 import { resolveMediaUri } from '@/lib/journal/journal';
-import { buildRouteStatistics } from '@/lib/report/routeStatistics';
 import { PAPER_COLORS } from '@/lib/sharing/pdfDocument';
 import { ROUTE_PDF_LABEL } from '@/lib/sharing/routePdfDocument';
 import type { RouteSummary } from '@/lib/sharing/routeSummary';
 import {
   formatStartTime,
   listMoods,
-  listNotes,
+  listNoteExcerpts,
+  listPdfStatistics,
   selectPdfPhotos,
 } from '@/lib/sharing/summaryContent';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
@@ -22,7 +22,8 @@ import { MapFigure } from './MapFigure';
 import { ScaledView } from './ScaledView';
 
 export const PDF_PREVIEW_WIDTH = 520;
-const MAX_PREVIEW_NOTE_COUNT = 3;
+/** More photos than fit in one row are shown smaller. */
+const PHOTOS_PER_ROW = 4;
 
 /** The PDF's content on one sheet. The app has no web view in which to show its real pages. */
 export function PdfPreview({ summary }: { summary: RouteSummary }): ReactElement {
@@ -52,7 +53,7 @@ export function PdfPreview({ summary }: { summary: RouteSummary }): ReactElement
         </ScaledView>
       )}
       <View style={styles.statistics}>
-        {buildRouteStatistics(route, formatter).map(({ label, value }) => (
+        {listPdfStatistics(summary).map(({ label, value }) => (
           <View key={label} style={styles.statistic}>
             <FixedText variant="cardTitle">{value}</FixedText>
             <FixedText variant="label" color="onSurfaceVariant">
@@ -70,13 +71,9 @@ export function PdfPreview({ summary }: { summary: RouteSummary }): ReactElement
           ))}
         </View>
       )}
-      {listNotes(draft)
-        .slice(0, MAX_PREVIEW_NOTE_COUNT)
-        .map(({ id, text }) => (
-          <FixedText key={id} numberOfLines={2}>
-            {text}
-          </FixedText>
-        ))}
+      {listNoteExcerpts(draft).map(({ id, excerpt }) => (
+        <FixedText key={id}>{excerpt}</FixedText>
+      ))}
       {photos.length > 0 && (
         <View style={styles.wrappingRow}>
           {photos.map(({ attachment }) => (
@@ -86,7 +83,7 @@ export function PdfPreview({ summary }: { summary: RouteSummary }): ReactElement
                 uri: resolveMediaUri(journal, attachment.thumbnailUri ?? attachment.fileUri),
               }}
               alt=""
-              style={photos.length > 4 ? styles.smallPhoto : styles.photo}
+              style={photos.length > PHOTOS_PER_ROW ? styles.smallPhoto : styles.photo}
             />
           ))}
         </View>

@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Emoji } from '@/components/ui/Emoji';
+import { Logo } from '@/components/ui/Logo';
 import { formatTimer } from '@/lib/format/durations';
 import { getChartTitle } from '@/lib/report/chartText';
 import type { RouteStatistic } from '@/lib/report/routeStatistics';
@@ -12,7 +13,7 @@ import {
   formatStartTime,
   listMoods,
   sampleEvenly,
-  selectPictureNotes,
+  listNoteExcerpts,
 } from '@/lib/sharing/summaryContent';
 import { COLORS } from '@/lib/theme/colors';
 import { RADIUS, SHEET_GUTTER, SPACING } from '@/lib/theme/metrics';
@@ -51,7 +52,8 @@ export function PictureCard({ summary, ref }: PictureCardProps): ReactElement {
     <View ref={ref} collapsable={false} style={styles.card}>
       {map ? <MapFigure map={map} snapshot={snapshot} /> : <LandscapeFigure moods={moods} />}
       <View style={styles.wordmark}>
-        <FixedText variant="cardTitle" color="onPrimary" style={styles.wordmarkText}>
+        <Logo size={22} />
+        <FixedText variant="cardTitle" color="onOverlay" style={styles.wordmarkText}>
           Ambleline
         </FixedText>
       </View>
@@ -94,10 +96,10 @@ export function PictureCard({ summary, ref }: PictureCardProps): ReactElement {
             ))}
           </View>
         )}
-        {selectPictureNotes(draft).map(({ id, text }) => (
+        {listNoteExcerpts(draft).map(({ id, excerpt }) => (
           <View key={id} style={styles.note}>
-            <FixedText variant="supporting" color="onOverlay" numberOfLines={3}>
-              {text}
+            <FixedText variant="supporting" color="onOverlay">
+              {excerpt}
             </FixedText>
           </View>
         ))}
@@ -114,11 +116,15 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: SPACING.md,
     left: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.md,
-    backgroundColor: primary,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xs,
+    paddingRight: SPACING.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: overlay,
   },
-  wordmarkText: { fontSize: 18 },
+  wordmarkText: { fontSize: 18, lineHeight: 22 },
   panel: { gap: SPACING.md, paddingHorizontal: SHEET_GUTTER, paddingVertical: SPACING.lg },
   statistics: { flexDirection: 'row' },
   statistic: { flex: 1 },

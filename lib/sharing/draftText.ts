@@ -3,7 +3,7 @@ import type { Formatter } from '@/lib/format/formatter';
 
 import { listWaypoints } from './gpxDocument';
 import { isSummaryFormat, type ShareDraft } from './shareDraft';
-import { listMoods, listNotes, selectPdfPhotos, selectPictureNotes } from './summaryContent';
+import { listMoods, listNotes, selectPdfPhotos, listNoteExcerpts } from './summaryContent';
 
 function joinPhrases(phrases: readonly string[]): string {
   if (phrases.length < 2) return phrases.join('');
@@ -36,7 +36,7 @@ function countItems(draft: ShareDraft): [noun: string, count: number, totalCount
     case 'png':
       return [
         ['mood', moodCount],
-        ['note', selectPictureNotes(draft).length, noteCount],
+        ['note', listNoteExcerpts(draft).length, noteCount],
       ];
     case 'pdf':
       return [

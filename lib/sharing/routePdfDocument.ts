@@ -1,7 +1,6 @@
 import { countMoods, getMood } from '@/lib/attachments/moods';
 import { buildSpeedLegend } from '@/lib/map/speedLegend';
 import { getChartTitle } from '@/lib/report/chartText';
-import { buildRouteStatistics } from '@/lib/report/routeStatistics';
 import { getRouteSpan } from '@/lib/report/timeSpan';
 
 import { html, type Html } from './html';
@@ -9,11 +8,17 @@ import { buildStatisticsHtml, PAPER_COLORS, type PdfDocument } from './pdfDocume
 import { buildMapSvg, buildMoodChartSvg } from './pdfFigures';
 import type { RouteSummary } from './routeSummary';
 import { splitIntoSlices } from './slices';
-import { formatStartTime, listMoods, listTextEntries } from './summaryContent';
+import {
+  formatStartTime,
+  listMoods,
+  listPdfStatistics,
+  listTextEntries,
+  type TextEntry,
+} from './summaryContent';
 
 export const ROUTE_PDF_LABEL = 'Walk summary';
 
-const PHOTOS_PER_ROW = 3;
+const COLUMN_COUNT = 3;
 const HAIRLINE = `1px solid ${PAPER_COLORS.outlineVariant}`;
 
 const STYLES = `
@@ -29,11 +34,11 @@ const STYLES = `
   .legend b { color: ${PAPER_COLORS.onSurface}; }
   .chart { padding: 16px; border: ${HAIRLINE}; border-radius: 14px; }
   .chart .chips { margin-top: 10px; }
-  .entry { display: flex; gap: 12px; padding: 7px 0; border-top: ${HAIRLINE}; break-inside: avoid; }
-  .entry time { flex: none; width: 72px; }
-  .entry b { flex: none; width: 120px; font-weight: 600; }
+  .entries { display: flex; padding: 7px 0; border-top: ${HAIRLINE}; break-inside: avoid; }
+  .entry-heading { display: flex; flex: none; gap: 8px; width: calc(100% / ${COLUMN_COUNT}); }
+  .entry-heading time { min-width: 40px; }
   .photos { display: flex; gap: 10px; margin-bottom: 10px; break-inside: avoid; }
-  .photos figure { width: calc((100% - 20px) / ${PHOTOS_PER_ROW}); }
+  .photos figure { width: calc((100% - 20px) / ${COLUMN_COUNT}); }
   .photos img { display: block; width: 100%; height: 166px; object-fit: cover; border-radius: 10px; margin-bottom: 3px; }
 `;
 
@@ -95,14 +100,26 @@ function buildMoodSection(summary: RouteSummary): Html | null {
   ]);
 }
 
+function buildEntryHeading(summary: RouteSummary, { t, emoji }: TextEntry): Html {
+  return html`<p class="entry-heading">
+    <time class="supporting">${formatTime(summary, t)}</time>
+    <span>${emoji ?? '✏️'}</span>
+    <b>${emoji ? getMood(emoji).name : 'Note'}</b>
+  </p>`;
+}
+
+/** One entry a row, beside its text. With no text at all, several moods share a row. */
 function buildEntrySection(summary: RouteSummary): Html | null {
-  const rows = listTextEntries(summary.draft).map(
-    ({ t, emoji, text }) =>
-      html`<div class="entry">
-        <time class="supporting">${formatTime(summary, t)}</time>
-        <b>${emoji ? `${emoji} ${getMood(emoji).name}` : 'Note'}</b>
-        <p class="user-text">${text}</p>
-      </div>`,
+  const entries = listTextEntries(summary.draft);
+  const hasText = entries.some(({ text }) => text);
+  const cells = entries.map(
+    (entry) =>
+      html`${buildEntryHeading(summary, entry)}
+      ${hasText && html`<p class="user-text">${entry.text}</p>`}`,
+  );
+  const rows = Array.from(
+    splitIntoSlices(cells, hasText ? 1 : COLUMN_COUNT),
+    (row) => html`<div class="entries">${row}</div>`,
   );
   return buildSection('Along the way', rows);
 }
@@ -116,7 +133,7 @@ function buildPhotoSection(summary: RouteSummary, photos: readonly PdfPhoto[]): 
       </figure>`,
   );
   const rows = Array.from(
-    splitIntoSlices(figures, PHOTOS_PER_ROW),
+    splitIntoSlices(figures, COLUMN_COUNT),
     (row) => html`<div class="photos">${row}</div>`,
   );
   const photoCount = summary.draft.mediaFiles.length;
@@ -134,7 +151,7 @@ export function buildRoutePdfDocument(
   const sections = [
     route.description && html`<p class="description user-text">${route.description}</p>`,
     buildMapSection(summary),
-    buildStatisticsHtml(buildRouteStatistics(route, formatter)),
+    buildStatisticsHtml(listPdfStatistics(summary)),
     buildMoodSection(summary),
     buildEntrySection(summary),
     buildPhotoSection(summary, photos),

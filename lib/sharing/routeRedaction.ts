@@ -1,12 +1,16 @@
 import { hasPosition, type Attachment } from '@/lib/attachments/attachment';
 import { yieldToEventLoop } from '@/lib/device/eventLoop';
 import type { RouteContent } from '@/lib/routes/routeContent';
-import { computeRouteTotals } from '@/lib/routes/routeTotals';
+import {
+  computeCumulativeDistancesM,
+  computeRouteTotals,
+  type TrackProfile,
+} from '@/lib/routes/routeTotals';
+import { computeSmoothedSpeedsMps } from '@/lib/track/speed';
 import type { PauseInterval, TrackPoint } from '@/lib/track/trackPoint';
 
 import { createPrivacyZone, intersectsZone, type PrivacyZone } from './privacyZones';
-
-const POINTS_PER_SLICE = 4000;
+import { POINTS_PER_COMPUTATION } from './slices';
 
 /** Returns the route without its notes, the notes of its moods and its description. */
 export function removeNotes(content: RouteContent): RouteContent {
@@ -27,7 +31,7 @@ async function removePointsInZones(
   const remainingPoints: TrackPoint[] = [];
   let segmentIndex = -1;
   for (const [index, point] of points.entries()) {
-    if (index % POINTS_PER_SLICE === POINTS_PER_SLICE - 1) await yieldToEventLoop();
+    if ((index + 1) % POINTS_PER_COMPUTATION === 0) await yieldToEventLoop();
     const previous = points[index - 1];
     const continuesSegment =
       previous?.segmentIndex === point.segmentIndex &&
@@ -39,6 +43,14 @@ async function removePointsInZones(
     remainingPoints.push({ ...point, segmentIndex });
   }
   return remainingPoints;
+}
+
+async function computeProfileInSteps(points: readonly TrackPoint[]): Promise<TrackProfile> {
+  const distancesM = computeCumulativeDistancesM(points);
+  await yieldToEventLoop();
+  const speedsMps = computeSmoothedSpeedsMps(points);
+  await yieldToEventLoop();
+  return { distancesM, speedsMps };
 }
 
 function clipPauses(pauses: PauseInterval[], startedAt: number, endedAt: number): PauseInterval[] {
@@ -74,13 +86,13 @@ export async function hideRouteEnds(
     hasPosition(attachment) &&
     !zones.some((zone) => intersectsZone(zone, attachment));
 
-  await yieldToEventLoop();
+  const profile = await computeProfileInSteps(remainingPoints);
   return {
     route: {
       ...route,
       startedAt,
       endedAt,
-      ...computeRouteTotals({ startedAt, endedAt }, remainingPoints, remainingPauses),
+      ...computeRouteTotals({ startedAt, endedAt }, remainingPoints, remainingPauses, profile),
     },
     points: remainingPoints,
     pauses: remainingPauses,

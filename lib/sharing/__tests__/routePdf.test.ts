@@ -66,6 +66,16 @@ describe('writeRoutePdf', () => {
     expect(await printHtml(createWalk({ pointCount: 0 }))).toContain('No path was recorded');
   });
 
+  it('shows no distance or speed for a route with no track', async () => {
+    expect(extractText(await printHtml(createWalk({ pointCount: 0 })))).not.toContain('km');
+  });
+
+  it('lists each mood with its time', async () => {
+    const html = await printHtml(createWalk({ moods: ['😟', '😌'] }));
+
+    expect(extractText(html)).toMatch(/9:06 😟 Anxious 0?9:18 😌 Calm/);
+  });
+
   it('counts the moods', async () => {
     const html = await printHtml(createWalk({ moods: ['😟', '😌', '😌'] }));
 

@@ -67,6 +67,19 @@ describe('buildSummaryMap', () => {
     expect((await buildPictureMap(createStraightWalk([0])))!.snapshotView).toBeNull();
   });
 
+  it('draws a long line without a gap', async () => {
+    const map = await buildPictureMap(createWalk({ pointCount: 5000 }), { hidesEnds: false });
+
+    const lines = map!.paths.casingPath
+      .split('M')
+      .slice(1)
+      .map((line) => line.split('L'));
+    expect(lines.length).toBeGreaterThan(1);
+    expect(lines.slice(1).map((line) => line[0])).toEqual(
+      lines.slice(0, -1).map((line) => line.at(-1)),
+    );
+  });
+
   it('returns null for a route with no track', async () => {
     expect(await buildPictureMap(createWalk({ pointCount: 0 }))).toBeNull();
   });
