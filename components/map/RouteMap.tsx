@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { createThemedStyles, useTheme } from '@/components/ui/theme';
 import { createUniformInsets, type EdgeInsets, type Size } from '@/lib/map/camera';
+import { computeFollowBounds } from '@/lib/map/followBounds';
 import type { LineStyle } from '@/lib/map/mapView';
 import type { MapMarker } from '@/lib/map/markerClusters';
 import { buildPins, type EndPins } from '@/lib/map/pins';
@@ -19,10 +20,12 @@ import { useMapCamera } from './useMapCamera';
 import { useMarkerAnnotations, type MarkerProps } from './useMarkerAnnotations';
 
 /** Keeps a marker at the edge of the route clear of the map's edges. */
-const MARKER_MARGIN = 40;
+const MARKER_MARGIN = 34;
 const LINE_MARGIN = 22;
 /** The extra margin at the bottom that keeps the route clear of the scale bar. */
-const SCALE_BAR_MARGIN = 24;
+const SCALE_BAR_MARGIN = 20;
+/** Leaves room for the attribution under the button. */
+const RECENTER_BUTTON_OFFSET = 36;
 
 export interface RouteMapProps<Marker> extends MarkerProps<Marker> {
   /** Each chunk is one map source. Keep the identity of a chunk that has not changed. */
@@ -64,7 +67,7 @@ export function RouteMap<Marker extends MapMarker>({
     bottom: bottom + margin + (isInteractive ? SCALE_BAR_MARGIN : 0),
     left: left + margin,
   };
-  const target = fitBounds ? { bounds: fitBounds } : position && { position };
+  const target = fitBounds ?? (position && computeFollowBounds(lineChunks, position));
   const { viewProps, isMovedByUser, recenter } = useMapCamera(target, size, padding);
   const annotations = useMarkerAnnotations(markerProps, viewProps.camera, size);
   const pins = useMemo(
@@ -112,7 +115,10 @@ export function RouteMap<Marker extends MapMarker>({
           variant="overlay"
           size={48}
           iconSize={22}
-          style={[styles.recenter, { right: right + PAGE_GUTTER, bottom: bottom + 36 }]}
+          style={[
+            styles.recenter,
+            { right: right + PAGE_GUTTER, bottom: bottom + RECENTER_BUTTON_OFFSET },
+          ]}
           onPress={recenter}
         />
       )}

@@ -1,23 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import {
-  centerCamera,
-  fitCamera,
-  type EdgeInsets,
-  type MapCamera,
-  type Size,
-} from '@/lib/map/camera';
+import { fitCamera, type EdgeInsets, type MapCamera, type Size } from '@/lib/map/camera';
 import type { MapViewProps } from '@/lib/map/mapView';
 import { computeDistanceM, type Bounds } from '@/lib/track/geodesy';
-import type { Position } from '@/lib/track/trackPoint';
 
-const FOLLOW_ZOOM = 15.4;
 /** With no target: an empty part of the Sahara, which any tiles draw as the plain background. */
-const EMPTY_CAMERA: MapCamera = { center: { lat: 21, lon: 12 }, zoom: FOLLOW_ZOOM };
+const EMPTY_CAMERA: MapCamera = { center: { lat: 21, lon: 12 }, zoom: 15.5 };
 const ON_TARGET_DISTANCE_M = 1000;
-
-export type CameraTarget = { bounds: Bounds } | { position: Position } | null;
 
 interface MapCameraControl {
   viewProps: Pick<
@@ -28,16 +18,9 @@ interface MapCameraControl {
   recenter(): void;
 }
 
-function computeTargetCamera(target: CameraTarget, size: Size, padding: EdgeInsets): MapCamera {
-  if (!target) return EMPTY_CAMERA;
-  return 'bounds' in target
-    ? fitCamera(target.bounds, size, padding)
-    : centerCamera(target.position, FOLLOW_ZOOM, padding);
-}
-
-/** Keeps the camera on `target` until a gesture moves it, and again after `recenter`. */
+/** Keeps `target` in view until a gesture moves the camera, and again after `recenter`. */
 export function useMapCamera(
-  target: CameraTarget,
+  target: Bounds | null,
   size: Size,
   padding: EdgeInsets,
 ): MapCameraControl {
@@ -45,7 +28,7 @@ export function useMapCamera(
   const [userCamera, setUserCamera] = useState<MapCamera | null>(null);
   const [isOnTarget, setIsOnTarget] = useState(false);
 
-  const { center, zoom } = userCamera ?? computeTargetCamera(target, size, padding);
+  const { center, zoom } = userCamera ?? (target ? fitCamera(target, size, padding) : EMPTY_CAMERA);
   const camera = useMemo(
     () => ({ center: { lat: center.lat, lon: center.lon }, zoom }),
     [center.lat, center.lon, zoom],

@@ -9,6 +9,8 @@ import {
   type MarkerCluster,
 } from '@/lib/map/markerClusters';
 
+const ZOOM_STEPS_PER_LEVEL = 8;
+
 export interface MarkerProps<Marker> {
   markers?: readonly Marker[];
   /** Draws a marker, or several that overlap. The map adds the press handling and the label. */
@@ -23,10 +25,9 @@ export function useMarkerAnnotations<Marker extends MapMarker>(
   camera: MapCamera,
   size: Size,
 ): MapAnnotation<ReactElement>[] {
-  const clusters = useMemo(
-    () => (markers ? clusterMarkers(markers, camera.zoom) : []),
-    [markers, camera.zoom],
-  );
+  // The live map zooms out a little with each step, which need not rebuild the clusters.
+  const zoom = Math.floor(camera.zoom * ZOOM_STEPS_PER_LEVEL) / ZOOM_STEPS_PER_LEVEL;
+  const clusters = useMemo(() => (markers ? clusterMarkers(markers, zoom) : []), [markers, zoom]);
   if (!renderMarker) return [];
   return selectVisibleClusters(clusters, camera, size).map((members) => ({
     id: members[0].id,

@@ -60,17 +60,6 @@ function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
 }
 
-/** Returns the camera that puts `position` in the middle of the area inside `padding`. */
-export function centerCamera(position: Position, zoom: number, padding: EdgeInsets): MapCamera {
-  const { x, y } = projectToWorld(position);
-  const worldSize = getWorldSize(zoom);
-  const center = unprojectFromWorld({
-    x: x + (padding.right - padding.left) / 2 / worldSize,
-    y: y + (padding.bottom - padding.top) / 2 / worldSize,
-  });
-  return { center, zoom };
-}
-
 /** Returns the closest camera that shows all of `bounds` inside `padding`. */
 export function fitCamera(bounds: Bounds, size: Size, padding: EdgeInsets): MapCamera {
   const [west, south, east, north] = bounds;
@@ -83,8 +72,12 @@ export function fitCamera(bounds: Bounds, size: Size, padding: EdgeInsets): MapC
     height / (bottomRight.y - topLeft.y),
   );
   const zoom = Math.max(MIN_ZOOM, Math.min(MAX_FIT_ZOOM, Math.log2(worldSize / TILE_SIZE)));
-  const middle = { x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2 };
-  return centerCamera(unprojectFromWorld(middle), zoom, padding);
+  const fittedWorldSize = getWorldSize(zoom);
+  const center = unprojectFromWorld({
+    x: (topLeft.x + bottomRight.x + (padding.right - padding.left) / fittedWorldSize) / 2,
+    y: (topLeft.y + bottomRight.y + (padding.bottom - padding.top) / fittedWorldSize) / 2,
+  });
+  return { center, zoom };
 }
 
 /** Returns a function that locates a position in a view, on the nearest copy of the world. */

@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import type { Bounds } from '@/lib/track/geodesy';
 
 import {
-  centerCamera,
   createProjector,
   createUniformInsets,
   fitCamera,
@@ -68,9 +67,12 @@ describe('fitCamera', () => {
   });
 });
 
-it('centerCamera puts the position in the middle of the area that the padding leaves', () => {
+it('fitCamera puts a point in the middle of the area that the padding leaves', () => {
   const position = { lat: 37.77, lon: -122.45 };
-  const projectPosition = createProjector(centerCamera(position, 15, PADDING), SIZE);
+  const projectPosition = createProjector(
+    fitCamera([-122.45, 37.77, -122.45, 37.77], SIZE, PADDING),
+    SIZE,
+  );
   expect(projectPosition(position)).toEqual({ x: expect.closeTo(185), y: expect.closeTo(300) });
 });
 
