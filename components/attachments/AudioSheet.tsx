@@ -67,7 +67,7 @@ export function AudioSheet({
   return (
     <>
       <Sheet
-        isOpen={target !== null}
+        isOpen={target !== null && !isConfirmingDiscard}
         onClose={clip.phase === 'idle' ? onClose : clip.stopClip}
         title={isActive ? 'Recording audio' : 'Record audio'}
         subtitle={subtitle}

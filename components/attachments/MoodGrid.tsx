@@ -62,7 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     borderRadius: RADIUS.md,
-    borderWidth: 2,
+    borderWidth: 1.5,
     borderColor: 'transparent',
     backgroundColor: colors.surfaceVariant,
   },
@@ -75,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: SPACING.md,
   },
   // The name may run over the border, where it would otherwise wrap.
-  narrowName: { alignSelf: 'stretch', marginHorizontal: -SPACING.xs, letterSpacing: -0.3 },
+  narrowName: { alignSelf: 'stretch', marginHorizontal: -SPACING.xs, letterSpacing: -0.5 },
   wideName: { flex: 1 },
   pressed: { backgroundColor: colors.outlineVariant },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },

@@ -1,0 +1,72 @@
+import { act, screen } from '@testing-library/react-native';
+
+import type { PhotoLibraryPermission } from '@/lib/attachments/photoLibrary';
+import type { Settings } from '@/lib/settings/settings';
+import { startAttachmentWalk, stopWalk } from '@/test/helpers/attachmentWalk';
+import { flushPendingWork, press } from '@/test/helpers/renderApp';
+
+const NOTICE_TITLE = 'Photos were not added automatically';
+const REVIEW_TITLE = '1 photo from your library';
+
+async function walkWithSystemPhoto(
+  permission: PhotoLibraryPermission,
+  settings?: Partial<Settings>,
+) {
+  const walk = await startAttachmentWalk(settings);
+  walk.photoLibrary.permission = permission;
+  const photo = await walk.photoLibrary.takeSystemPhoto({ takenAt: walk.clock.getTimeMs() });
+  return { ...walk, photo };
+}
+
+describe('AutoAddedPhotosReview', () => {
+  it('keeps a removed photo out of the saved route', async () => {
+    const { listRouteAttachments } = await walkWithSystemPhoto('granted');
+    await stopWalk();
+    await press(/^Remove photo taken at/);
+    await press('Save');
+    expect(await listRouteAttachments()).toEqual([]);
+  });
+
+  it.each(['denied', 'limited'] as const)(
+    'offers to choose photos while the permission is %s',
+    async (permission) => {
+      await walkWithSystemPhoto(permission);
+      await stopWalk();
+      await screen.findByText(NOTICE_TITLE);
+      await press('Choose photos');
+      expect(await screen.findByText(REVIEW_TITLE)).toBeOnTheScreen();
+    },
+  );
+
+  it('asks for a permission that onboarding skipped, then adds the photos', async () => {
+    await walkWithSystemPhoto('undetermined');
+    await stopWalk();
+    await press('Allow access');
+    expect(await screen.findByText(REVIEW_TITLE)).toBeOnTheScreen();
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  });
+
+  it('adds the photos on return from the system settings', async () => {
+    const { photoLibrary, lifecycle } = await walkWithSystemPhoto('denied');
+    await stopWalk();
+    await press('Open settings');
+    await act(async () => lifecycle.setState('background'));
+    photoLibrary.permission = 'granted';
+    await act(async () => lifecycle.setState('active'));
+    expect(await screen.findByText(REVIEW_TITLE)).toBeOnTheScreen();
+  });
+
+  it('shows no notice while auto-add is off', async () => {
+    await walkWithSystemPhoto('denied', { autoAddPhotos: false });
+    await stopWalk();
+    await flushPendingWork();
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  });
+
+  it('says when a photo could not be added', async () => {
+    const { storage, photo } = await walkWithSystemPhoto('granted');
+    storage.files.delete(photo.uri);
+    await stopWalk();
+    expect(await screen.findByText(/^Some photos could not be added/)).toBeOnTheScreen();
+  });
+});
