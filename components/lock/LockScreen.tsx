@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/components/services/servicesContext';
@@ -17,15 +17,9 @@ export function LockScreen(): ReactElement {
   const lifecycleState = useLifecycleState();
   const removal = useAsyncAction(() => appLock.setEnabled(false), 'writeFailed');
 
-  // The prompt itself changes the lifecycle state, so it opens by itself only once per locking.
-  const hasPromptedRef = useRef(false);
+  // Prompts on each return to the app. After a failed attempt it waits for the button instead.
   useEffect(() => {
-    if (lastFailure !== null) {
-      hasPromptedRef.current = false;
-    } else if (lifecycleState === 'active' && !hasPromptedRef.current) {
-      hasPromptedRef.current = true;
-      void appLock.unlock();
-    }
+    if (lifecycleState === 'active' && lastFailure === null) void appLock.unlock();
   }, [appLock, lastFailure, lifecycleState]);
 
   return (

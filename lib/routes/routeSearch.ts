@@ -1,8 +1,11 @@
 import type { MoodEmoji } from '@/lib/attachments/moods';
 import type { SqlReader } from '@/lib/database/sqlConnection';
 import { selectFirst } from '@/lib/database/statements';
+import { yieldToEventLoop } from '@/lib/device/eventLoop';
 
 import {
+  buildUpToCondition,
+  findPageEnd,
   listRouteSummaries,
   type PageRequest,
   type RouteCondition,
@@ -10,6 +13,7 @@ import {
 } from './routeList';
 import { normalizeSearchText } from './searchText';
 
+const ROUTES_PER_SLICE = 500;
 /** The words shown before the one that matched. */
 const EXCERPT_LEADING_WORD_COUNT = 4;
 
@@ -70,6 +74,25 @@ async function findExcerpt(
   return cutExcerpt(note?.text ?? route.description ?? '', term);
 }
 
+/** Scans a slice at a time, so that no statement holds up the recorder's writes for long. */
+async function scanRoutes(
+  reader: SqlReader,
+  request: PageRequest,
+  conditions: RouteCondition[],
+): Promise<RouteSummary[]> {
+  const routes: RouteSummary[] = [];
+  let { after } = request;
+  for (;;) {
+    const sliceEnd = await findPageEnd(reader, { after, limit: ROUTES_PER_SLICE });
+    const sliceConditions = sliceEnd ? [buildUpToCondition(sliceEnd), ...conditions] : conditions;
+    const limit = request.limit - routes.length;
+    routes.push(...(await listRouteSummaries(reader, { after, limit }, sliceConditions)));
+    if (!sliceEnd || routes.length === request.limit) return routes;
+    after = sliceEnd;
+    await yieldToEventLoop();
+  }
+}
+
 /** Finds the routes that hold every word of the query, in a title, description or note. */
 export async function searchRoutes(
   reader: SqlReader,
@@ -78,7 +101,7 @@ export async function searchRoutes(
 ): Promise<SearchResult[]> {
   const terms = splitWords(normalizeSearchText(query.text));
   const moodConditions = query.emoji ? [buildMoodCondition(query.emoji)] : [];
-  const routes = await listRouteSummaries(reader, request, [
+  const routes = await scanRoutes(reader, request, [
     ...moodConditions,
     ...terms.map(buildTermCondition),
   ]);

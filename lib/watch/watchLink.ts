@@ -24,6 +24,6 @@ export interface WatchState {
 export interface WatchLink {
   /** `handler` resolves to whether it applied the command, which is the watch's acknowledgement. */
   onCommand(handler: (command: WatchCommand) => Promise<boolean>): () => void;
-  /** Keeps only the latest state. Does nothing when no watch is paired. */
+  /** Keeps only the latest state, which the watch asks for while it is on screen. */
   sendState(state: WatchState): void;
 }

@@ -77,10 +77,12 @@ export function simulateWalk(page: Page, durationS: number) {
 }
 
 export async function waitUntilSettled(page: Page) {
-  await page.waitForTimeout(SETTLE_DURATION_MS);
-  await expect(page.locator('[data-map-state="busy"]:visible')).toHaveCount(0);
-  await page.evaluate(() => document.fonts.ready);
-  await page.waitForTimeout(SETTLE_DURATION_MS);
+  // The second pass catches a map that was not yet mounted during the first.
+  for (let passIndex = 0; passIndex < 2; passIndex++) {
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    await expect(page.locator('[data-map-state="busy"]:visible')).toHaveCount(0);
+    await page.evaluate(() => document.fonts.ready);
+  }
 }
 
 export async function expectNoAxeViolations(page: Page) {

@@ -11,6 +11,9 @@ import type { AppServices } from '@/lib/services/appServices';
 import { launchServices, type TestDevice } from './testDevice';
 
 const routeContext = requireContext(path.resolve(__dirname, '../../app'), true, /\.tsx$/);
+// Loads the screens here, so that the first test of a file does not spend its timeout on that.
+routeContext.keys().forEach((key) => routeContext(key));
+
 const views = { MapView: FakeMapView, VideoView: FakeVideoView };
 
 /** Lets queries and other promise chains that are under way finish and render. */
