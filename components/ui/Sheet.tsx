@@ -1,5 +1,5 @@
 import { Portal, PortalHost, PortalProvider } from '@gorhom/portal';
-import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -9,10 +9,21 @@ import { SheetSurface, type SheetProps } from './SheetSurface';
 
 const PORTAL_HOST_NAME = 'sheets';
 
-const useOpenSheetCount = create(() => 0);
+/** In opening order, so the last is on top. */
+const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 export function useHasOpenSheet(): boolean {
-  return useOpenSheetCount((count) => count > 0);
+  return useOpenSheets(({ ids }) => ids.length > 0);
+}
+
+/** Lists the sheet as open while `isOpen`, and returns whether it is the top one. */
+function useSheetRegistration(sheetId: string, isOpen: boolean): boolean {
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    useOpenSheets.setState(({ ids }) => ({ ids: [...ids, sheetId] }));
+    return () => useOpenSheets.setState(({ ids }) => ({ ids: ids.filter((id) => id !== sheetId) }));
+  }, [sheetId, isOpen]);
+  return useOpenSheets(({ ids }) => ids.at(-1) === sheetId);
 }
 
 /**
@@ -22,31 +33,30 @@ export function useHasOpenSheet(): boolean {
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen } = props;
   const sheetId = useId();
-  const [presentation, setPresentation] = useState({ isOpen: false, isMounted: false, key: 0 });
-  if (isOpen !== presentation.isOpen) {
-    setPresentation({ isOpen, isMounted: true, key: presentation.key + Number(isOpen) });
+  const isTopSheet = useSheetRegistration(sheetId, isOpen);
+  const [state, setState] = useState({ isOpen: false, isMounted: false, openCount: 0 });
+  if (isOpen !== state.isOpen) {
+    setState({ isOpen, isMounted: true, openCount: state.openCount + Number(isOpen) });
   }
+  const unmountIfClosed = useCallback(
+    () => setState((current) => ({ ...current, isMounted: current.isOpen })),
+    [],
+  );
 
-  useEffect(() => {
-    if (!isOpen) return undefined;
-    useOpenSheetCount.setState((count) => count + 1);
-    return () => useOpenSheetCount.setState((count) => count - 1);
-  }, [isOpen]);
-
-  const isClosing = presentation.isMounted && !isOpen;
+  // A sheet that closes before its first layout never reports the end of an animation.
+  const isClosing = state.isMounted && !isOpen;
   useEffect(() => {
     if (!isClosing) return undefined;
-    const unmountSheet = (): void => setPresentation((state) => ({ ...state, isMounted: false }));
-    const timeout = setTimeout(unmountSheet, MOTION_DURATION_MS.long);
+    const timeout = setTimeout(unmountIfClosed, MOTION_DURATION_MS.long);
     return () => clearTimeout(timeout);
-  }, [isClosing]);
+  }, [isClosing, unmountIfClosed]);
 
-  if (!presentation.isMounted) return null;
+  if (!state.isMounted) return null;
   // The host renders its portals as an array, so the surface needs a key of its own.
-  const key = `${sheetId}-${presentation.key}`;
+  const key = `${sheetId}-${state.openCount}`;
   return (
     <Portal key={key} name={key} hostName={PORTAL_HOST_NAME}>
-      <SheetSurface key={key} {...props} />
+      <SheetSurface key={key} {...props} isTopSheet={isTopSheet} onSlidOut={unmountIfClosed} />
     </Portal>
   );
 }

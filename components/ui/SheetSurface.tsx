@@ -93,8 +93,13 @@ const SheetContent = memo(
   (_, nextProps) => !nextProps.isOpen,
 );
 
+interface SheetSurfaceProps extends SheetProps {
+  isTopSheet: boolean;
+  onSlidOut(): void;
+}
+
 /** The drawn part of `Sheet`. */
-export function SheetSurface(props: SheetProps): ReactElement {
+export function SheetSurface({ isTopSheet, onSlidOut, ...props }: SheetSurfaceProps): ReactElement {
   const { isOpen, onClose, title, isDismissible = true } = props;
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
@@ -117,8 +122,8 @@ export function SheetSurface(props: SheetProps): ReactElement {
     <View
       role="dialog"
       aria-label={title}
-      aria-modal={isOpen}
-      aria-hidden={!isOpen}
+      aria-modal={isTopSheet}
+      aria-hidden={!isTopSheet}
       onAccessibilityEscape={requestClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
@@ -137,7 +142,8 @@ export function SheetSurface(props: SheetProps): ReactElement {
         keyboardBlurBehavior="restore"
         topInset={topInset}
         maxDynamicContentSize={windowHeight - topInset}
-        onClose={() => isOpen && onClose()}
+        // While the sheet is still open, it was the user who slid it out.
+        onClose={isOpen ? onClose : onSlidOut}
       >
         <BottomSheetScrollView
           keyboardShouldPersistTaps="handled"

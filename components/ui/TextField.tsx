@@ -1,8 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, useState, type ReactElement } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { RADIUS, SPACING } from '@/lib/theme/metrics';
+import { MOTION_DURATION_MS, RADIUS, SPACING } from '@/lib/theme/metrics';
 import { TYPOGRAPHY } from '@/lib/theme/typography';
 
 import { IsInSheetContext } from './SheetSurface';
@@ -31,6 +31,7 @@ export function TextField({
   onChangeText,
   errorMessage,
   counterText,
+  autoFocus = false,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -38,8 +39,16 @@ export function TextField({
   const { colors } = useTheme();
   const [text, setText] = useState(initialValue);
   const [isFocused, setIsFocused] = useState(false);
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = (use(IsInSheetContext) ? BottomSheetTextInput : TextInput) as typeof TextInput;
+  const inputRef = useRef<TextInput>(null);
   useAnnouncement(errorMessage);
+
+  // Focusing at once would open the keyboard while the sheet or screen is still sliding in.
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    const timeout = setTimeout(() => inputRef.current?.focus(), 2 * MOTION_DURATION_MS.medium);
+    return () => clearTimeout(timeout);
+  }, [autoFocus]);
 
   return (
     <View style={styles.field}>
@@ -49,6 +58,7 @@ export function TextField({
         </Text>
       )}
       <Input
+        ref={inputRef}
         aria-label={label}
         value={text}
         onChangeText={(newText) => {

@@ -24,7 +24,8 @@ const USER_MESSAGES = {
   microphoneUnavailable: 'The microphone could not start. Another app may be using it.',
 
   shareFailed: 'Could not prepare this file. Your walk is safe. Please try again.',
-  noPointsToShare: 'There is no path to share for this walk.',
+  noPointsToShare:
+    'This walk has no path, so it has no GPX file. You can still share it as a picture, a PDF or a package.',
   allPointsHidden:
     'Hiding the start and end leaves nothing of this short walk. Switch it off to share the path.',
 

@@ -22,8 +22,9 @@ export const test = baseTest.extend<{ consoleProblems: string[] }>({
   ],
 });
 
-/** Software WebGL, and props that libraries pass to react-native-web. */
-const THIRD_PARTY_WARNING = /GL Driver Message|props\.pointerEvents is deprecated|Reduced motion/;
+/** From software WebGL, and from the web builds of reanimated and the bottom sheet. */
+const THIRD_PARTY_WARNING =
+  /GL Driver Message|props\.pointerEvents is deprecated|Reduced motion|could not find scrollable ref/;
 
 export async function waitForLaunch(page: Page) {
   await page.waitForFunction(() => 'ambleline' in window, null, { timeout: LAUNCH_TIMEOUT_MS });

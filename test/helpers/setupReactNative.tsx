@@ -18,10 +18,15 @@ jest.mock('react-native-safe-area-context', () => ({
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
+  class BottomSheet extends libraryMock.default {
+    forceClose() {
+      this.props.onClose();
+    }
+  }
+  return { ...libraryMock, __esModule: true, default: BottomSheet };
+});
 
 // Jest lays nothing out, so FlashList is given a phone-sized viewport and 100-high rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
