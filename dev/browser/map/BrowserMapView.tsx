@@ -20,7 +20,7 @@ function GlMapView(
 
   const createMap = useEffectEvent((container: HTMLElement) => {
     const style = createMapStyle(props.colorScheme, BUNDLED_TILES, props.streetTiles);
-    return createGlMap(container, style, props.camera);
+    return createGlMap(container, style, props.camera, { trackResize: false });
   });
   const handleStyleLoad = useEffectEvent((map: GlMap) => {
     setLoadedMap(map);
@@ -47,7 +47,13 @@ function GlMapView(
     // A wheel zoom can start with no `originalEvent`.
     map.on('wheel', () => handleGestureStart());
     map.on('moveend', () => handleMoveEnd(map));
+    // maplibre-gl's own observer misses a change of size that comes right after mounting.
+    const resizeObserver = new ResizeObserver(() => {
+      if (container.clientHeight > 0) map.resize();
+    });
+    resizeObserver.observe(container);
     return () => {
+      resizeObserver.disconnect();
       setLoadedMap(null);
       // React cleans up a parent first, and the content still has to remove its layers.
       setTimeout(() => map.remove());
