@@ -50,16 +50,11 @@ export function BackupRow(): ReactElement {
       <Sheet
         isOpen={step.name !== 'closed'}
         title={SHEET_TITLES[step.name]}
-        isDismissible={step.name !== 'creating'}
-        onClose={() => flow.setStep({ name: 'closed' })}
+        isDismissible={step.name !== 'creating' && !flow.saving.isRunning}
+        onClose={flow.close}
       >
         {step.name === 'introduction' && (
-          <BackupIntroduction
-            flow={flow}
-            statusText={statusText}
-            isJournalEmpty={status?.routeCount === 0}
-            errorMessage={step.errorMessage}
-          />
+          <BackupIntroduction flow={flow} routeCount={status?.routeCount} />
         )}
         {step.name === 'creating' && (
           <OperationProgress

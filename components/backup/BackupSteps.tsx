@@ -4,7 +4,6 @@ import { useFormatter } from '@/components/services/useFormatter';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import type { CreatedBackup } from '@/lib/backup/createBackup';
 
 import { formatFileSize } from './backupText';
@@ -13,36 +12,41 @@ import type { BackupFlow } from './useBackupFlow';
 
 interface BackupIntroductionProps {
   flow: BackupFlow;
-  statusText: string | undefined;
-  isJournalEmpty: boolean;
-  errorMessage: string | undefined;
+  /** Undefined while it is not known. */
+  routeCount: number | undefined;
 }
 
-export function BackupIntroduction({
-  flow,
-  statusText,
-  isJournalEmpty,
-  errorMessage,
-}: BackupIntroductionProps): ReactElement {
+export function BackupIntroduction({ flow, routeCount }: BackupIntroductionProps): ReactElement {
+  const formatter = useFormatter();
   return (
     <>
       <Text color="onSurfaceVariant">
         Your walks are only on this phone, so a lost phone means lost walks. A backup puts them all
         in one file for you to keep somewhere else.
       </Text>
-      {isJournalEmpty ? (
-        <Banner message="There is nothing to back up yet. Come back after your first walk." />
+      {routeCount === 0 ? (
+        <>
+          <Banner message="There is nothing to back up yet. Come back after your first walk." />
+          <Button label="OK" onPress={flow.close} />
+        </>
       ) : (
-        <SummaryCard
-          icon="footsteps-outline"
-          title={statusText ?? 'Your walks'}
-          subtitle="Paths, moods, notes, photos, audio and video"
-        />
+        <>
+          <SummaryCard
+            icon="footsteps-outline"
+            title={routeCount ? formatter.formatCount(routeCount, 'route') : 'Your routes'}
+            subtitle="With moods, notes and media"
+          />
+          <StepError flow={flow} />
+          <Button label="Make a backup" onPress={() => flow.creation.run()} />
+        </>
       )}
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
-      <Button label="Make a backup" isDisabled={isJournalEmpty} onPress={flow.createBackup} />
     </>
   );
+}
+
+function StepError({ flow: { step } }: { flow: BackupFlow }): ReactElement | null {
+  const errorMessage = 'errorMessage' in step ? step.errorMessage : undefined;
+  return errorMessage ? <Banner tone="error" message={errorMessage} /> : null;
 }
 
 interface StepProps {
@@ -69,9 +73,7 @@ function BackupFileCard({
 
 export function BackupReady({ flow, backup }: StepProps): ReactElement {
   const formatter = useFormatter();
-  const saving = useAsyncAction(flow.saveCopy, 'backupCopyFailed');
-  const sharing = useAsyncAction(flow.shareBackup, 'shareFailed');
-  const errorMessage = saving.errorMessage ?? sharing.errorMessage;
+  const { saving, sharing } = flow;
   const missingFiles = formatter.formatCount(backup.missingMediaCount, 'media file');
   return (
     <>
@@ -86,7 +88,7 @@ export function BackupReady({ flow, backup }: StepProps): ReactElement {
           message={`${missingFiles} could not be found on this phone. Everything else is in the backup.`}
         />
       )}
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      <StepError flow={flow} />
       <ButtonStack>
         <Button
           label="Save to a folder"
@@ -135,7 +137,7 @@ export function BackupSaved({ flow, backup }: StepProps): ReactElement {
         this file.
       </Text>
       <BackupFileCard backup={backup} isSaved />
-      <Button label="Done" onPress={() => flow.setStep({ name: 'closed' })} />
+      <Button label="Done" onPress={flow.close} />
     </>
   );
 }

@@ -25,7 +25,7 @@ function describeMerge(
 ): string {
   const newRouteCount = routes.length - commonRouteCount;
   if (newRouteCount === 0) return 'Adds nothing: you already have every route in it';
-  return `Adds ${formatter.formatCount(newRouteCount, 'route')} and keeps what is on this phone`;
+  return `Adds ${formatter.formatCount(newRouteCount, 'route')}, removes nothing`;
 }
 
 export function RestorePreview({ flow, backup }: StepProps): ReactElement {
@@ -58,9 +58,9 @@ export function RestorePreview({ flow, backup }: StepProps): ReactElement {
           <ListRow
             icon="swap-horizontal-outline"
             title="Replace"
-            subtitle={`Removes the ${formatter.formatCount(localRouteCount, 'route')} on this phone`}
+            subtitle={`Removes your ${formatter.formatCount(localRouteCount, 'route')} first`}
             isDestructive
-            onPress={() => flow.setStep({ name: 'confirmingReplace', backup })}
+            onPress={() => flow.setConfirmingReplace(true)}
           />
         </RowGroup>
       )}
@@ -78,7 +78,7 @@ export function ReplaceConfirmation({ flow, backup }: StepProps): ReactElement {
     <>
       <Text color="onSurfaceVariant">
         This removes the {localRoutes} on this phone and restores the {archivedRoutes} in the
-        backup. Any changes you have made since then are lost.
+        backup. Anything changed since the backup is lost.
       </Text>
       {lostRouteCount > 0 && (
         <Banner
@@ -95,7 +95,7 @@ export function ReplaceConfirmation({ flow, backup }: StepProps): ReactElement {
         <Button
           label="Go back"
           variant="secondary"
-          onPress={() => flow.setStep({ name: 'preview', backup })}
+          onPress={() => flow.setConfirmingReplace(false)}
         />
       </ButtonStack>
     </>

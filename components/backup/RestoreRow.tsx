@@ -15,7 +15,6 @@ const SHEET_TITLES: Record<RestoreStep['name'], string> = {
   copying: 'Opening your backup',
   checking: 'Opening your backup',
   preview: 'Restore this backup',
-  confirmingReplace: 'Replace your routes?',
   restoring: 'Restoring your walks',
   done: 'Restore complete',
   failed: 'Could not restore',
@@ -50,9 +49,6 @@ export function RestoreRow(): ReactElement {
           />
         )}
         {step.name === 'preview' && <RestorePreview flow={flow} backup={step.backup} />}
-        {step.name === 'confirmingReplace' && (
-          <ReplaceConfirmation flow={flow} backup={step.backup} />
-        )}
         {step.name === 'restoring' && (
           <OperationProgress
             label="Checking and copying"
@@ -62,6 +58,14 @@ export function RestoreRow(): ReactElement {
         )}
         {step.name === 'done' && <RestoreDone flow={flow} result={step.result} />}
         {step.name === 'failed' && <RestoreFailure flow={flow} errorCode={step.errorCode} />}
+      </Sheet>
+      {/* A sheet of its own, so that a double tap on Replace cannot land on its confirmation. */}
+      <Sheet
+        isOpen={step.name === 'preview' && step.isConfirmingReplace}
+        title="Replace your routes?"
+        onClose={() => flow.setConfirmingReplace(false)}
+      >
+        {step.name === 'preview' && <ReplaceConfirmation flow={flow} backup={step.backup} />}
       </Sheet>
     </>
   );

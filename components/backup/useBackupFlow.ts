@@ -1,26 +1,26 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useServices } from '@/components/services/servicesContext';
-import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { useAsyncAction, type AsyncAction } from '@/components/ui/useAsyncAction';
 import { createTemporaryBackup, type CreatedBackup } from '@/lib/backup/createBackup';
 import { getUserMessage } from '@/lib/errors/appError';
 
 import { useLongOperation, type LongOperation } from './useLongOperation';
 
 export type BackupStep =
-  | { name: 'closed' }
+  | { name: 'closed' | 'creating' }
   | { name: 'introduction'; errorMessage?: string }
-  | { name: 'creating' }
-  | { name: 'ready' | 'confirming' | 'saved'; backup: CreatedBackup };
+  | { name: 'ready' | 'confirming' | 'saved'; backup: CreatedBackup; errorMessage?: string };
 
 export interface BackupFlow {
   step: BackupStep;
   operation: LongOperation;
+  creation: AsyncAction<[]>;
+  saving: AsyncAction<[CreatedBackup]>;
+  sharing: AsyncAction<[CreatedBackup]>;
   setStep(step: BackupStep): void;
-  createBackup(): void;
-  saveCopy(backup: CreatedBackup): Promise<void>;
-  shareBackup(backup: CreatedBackup): Promise<void>;
   confirmSaved(backup: CreatedBackup): Promise<void>;
+  close(): void;
 }
 
 /**
@@ -31,9 +31,10 @@ export function useBackupFlow(): BackupFlow {
   const services = useServices();
   const { documentPicker, shareDialog, fileStorage, settings, logError } = services;
   const [step, setStep] = useState<BackupStep>({ name: 'closed' });
+  const sharedUriRef = useRef<string | null>(null);
   const operation = useLongOperation();
 
-  const creation = useAsyncAction(async () => {
+  async function createBackup(): Promise<void> {
     setStep({ name: 'creating' });
     try {
       const backup = await operation.run((options) => createTemporaryBackup(services, options));
@@ -41,7 +42,27 @@ export function useBackupFlow(): BackupFlow {
     } catch (error) {
       setStep({ name: 'introduction', errorMessage: getUserMessage(error, 'backupFailed') });
     }
-  }, 'backupFailed');
+  }
+
+  async function saveCopy(backup: CreatedBackup): Promise<void> {
+    setStep({ name: 'ready', backup });
+    try {
+      const outcome = await operation.run(() => documentPicker.saveCopy(backup.uri));
+      if (outcome === 'saved') await confirmSaved(backup);
+    } catch (error) {
+      setStep({ name: 'ready', backup, errorMessage: getUserMessage(error, 'backupCopyFailed') });
+    }
+  }
+
+  async function shareBackup(backup: CreatedBackup): Promise<void> {
+    sharedUriRef.current = backup.uri;
+    try {
+      await shareDialog.shareFile({ uri: backup.uri, mimeType: 'application/zip' });
+      setStep({ name: 'confirming', backup });
+    } catch (error) {
+      setStep({ name: 'ready', backup, errorMessage: getUserMessage(error, 'shareFailed') });
+    }
+  }
 
   async function confirmSaved(backup: CreatedBackup): Promise<void> {
     // The backup is safe even if its date cannot be stored; Settings then only keeps reminding.
@@ -51,22 +72,22 @@ export function useBackupFlow(): BackupFlow {
     setStep({ name: 'saved', backup });
   }
 
+  /** Frees the archive's space, unless an app that it was shared with may still be reading it. */
+  function close(): void {
+    setStep({ name: 'closed' });
+    if (!('backup' in step) || step.backup.uri === sharedUriRef.current) return;
+    const { uri } = step.backup;
+    fileStorage.deletePath(uri).catch((error) => logError(`Could not delete ${uri}`, error));
+  }
+
   return {
     step,
     operation,
+    creation: useAsyncAction(createBackup, 'backupFailed'),
+    saving: useAsyncAction(saveCopy, 'backupCopyFailed'),
+    sharing: useAsyncAction(shareBackup, 'shareFailed'),
     setStep,
-    createBackup: () => void creation.run(),
     confirmSaved,
-    async saveCopy(backup) {
-      if ((await documentPicker.saveCopy(backup.uri)) === 'cancelled') return;
-      await confirmSaved(backup);
-      await fileStorage
-        .deletePath(backup.uri)
-        .catch((error: unknown) => logError(`Could not delete ${backup.uri}`, error));
-    },
-    async shareBackup(backup) {
-      await shareDialog.shareFile({ uri: backup.uri, mimeType: 'application/zip' });
-      setStep({ name: 'confirming', backup });
-    },
+    close,
   };
 }

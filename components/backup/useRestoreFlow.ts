@@ -11,14 +11,14 @@ import { useLongOperation, type LongOperation } from './useLongOperation';
 
 export type RestoreStep =
   | { name: 'closed' | 'copying' | 'checking' | 'restoring' }
-  | { name: 'preview' | 'confirmingReplace'; backup: InspectedBackup }
+  | { name: 'preview'; backup: InspectedBackup; isConfirmingReplace: boolean }
   | { name: 'done'; result: RestoreResult }
   | { name: 'failed'; errorCode: ErrorCode };
 
 export interface RestoreFlow {
   step: RestoreStep;
   operation: LongOperation;
-  setStep(step: RestoreStep): void;
+  setConfirmingReplace(isConfirmingReplace: boolean): void;
   chooseFile(): void;
   restore(backup: InspectedBackup, mode: RestoreMode): void;
   close(): void;
@@ -55,7 +55,7 @@ export function useRestoreFlow(): RestoreFlow {
     pickedUriRef.current = uri;
     setStep({ name: 'checking' });
     const backup = await operation.run((options) => inspectBackup(journal, uri, options));
-    if (backup) setStep({ name: 'preview', backup });
+    if (backup) setStep({ name: 'preview', backup, isConfirmingReplace: false });
     else finishWith({ name: 'closed' });
   }
 
@@ -63,13 +63,15 @@ export function useRestoreFlow(): RestoreFlow {
     setStep({ name: 'restoring' });
     const result = await operation.run((options) => restoreBackup(services, backup, mode, options));
     if (result) finishWith({ name: 'done', result });
-    else setStep({ name: 'preview', backup });
+    else setStep({ name: 'preview', backup, isConfirmingReplace: false });
   }
 
   return {
     step,
     operation,
-    setStep,
+    setConfirmingReplace(isConfirmingReplace) {
+      if (step.name === 'preview') setStep({ ...step, isConfirmingReplace });
+    },
     chooseFile: () => void action.run(chooseFile),
     restore: (backup, mode) => void action.run(() => restore(backup, mode)),
     close: () => finishWith({ name: 'closed' }),

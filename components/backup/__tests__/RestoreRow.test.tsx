@@ -42,7 +42,7 @@ it('reports the added and skipped counts of a merge', async () => {
 
 it('warns that Replace deletes a route that the backup lacks', async () => {
   await pickBackup(await createDeviceWithBackup());
-  await press('Replace, Removes the 2 routes on this phone');
+  await press('Replace, Removes your 2 routes first');
   expect(await screen.findByText(/^1 route on this phone is not in the backup/)).toBeOnTheScreen();
 });
 
