@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { getMessageForCode } from '@/lib/errors/appError';
 
 import { ImportSummary } from './ImportSummary';
 import { useGpxImport, type GpxImportState } from './useGpxImport';
@@ -62,8 +63,10 @@ export function ImportGpxRow(): ReactElement {
         )}
         {state.status === 'refused' && (
           <>
-            <Banner tone="error" message={state.message} />
-            <Button label="Choose another file" variant="secondary" onPress={chooseAnotherFile} />
+            <Banner tone="error" message={getMessageForCode(state.errorCode)} />
+            {state.errorCode.startsWith('gpx') && (
+              <Button label="Choose another file" variant="secondary" onPress={chooseAnotherFile} />
+            )}
           </>
         )}
       </Sheet>

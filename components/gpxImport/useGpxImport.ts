@@ -2,7 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import { usePaywall } from '@/components/billing/PaywallProvider';
 import { useServices } from '@/components/services/servicesContext';
-import { getMessageForCode, getUserMessage } from '@/lib/errors/appError';
+import type { PickedFile } from '@/lib/backup/documentPicker';
+import { AppError, type ErrorCode } from '@/lib/errors/appError';
 import { MAX_GPX_SIZE_BYTES } from '@/lib/gpxImport/gpxFile';
 import { assertNoRecording, importGpxFile, type GpxImportResult } from '@/lib/gpxImport/gpxImport';
 
@@ -10,7 +11,7 @@ export type GpxImportState =
   | { status: 'idle' }
   | { status: 'reading'; fileName?: string; percent: number }
   | { status: 'finished'; fileName: string; result: GpxImportResult }
-  | { status: 'refused'; fileName?: string; message: string };
+  | { status: 'refused'; fileName?: string; errorCode: ErrorCode };
 
 export interface GpxImport {
   state: GpxImportState;
@@ -18,6 +19,11 @@ export interface GpxImport {
   startImport(): Promise<void>;
   /** Cancels an import that is running, or dismisses its outcome. */
   dismissImport(): void;
+}
+
+function createRefusal(error: unknown, fileName?: string): GpxImportState {
+  const errorCode = error instanceof AppError ? error.code : 'gpxImportFailed';
+  return { status: 'refused', fileName, errorCode };
 }
 
 export function useGpxImport(): GpxImport {
@@ -29,28 +35,29 @@ export function useGpxImport(): GpxImport {
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  async function importFile(
-    { uri, name: fileName }: { uri: string; name: string },
-    signal: AbortSignal,
-  ): Promise<GpxImportState> {
-    let shownPercent = -1;
+  async function importFile(file: PickedFile, signal: AbortSignal): Promise<GpxImportState> {
+    let shownPercent: number | null = null;
+
     function showProgress(fraction: number): void {
       const percent = Math.floor(fraction * 100);
       if (percent === shownPercent || signal.aborted) return;
       shownPercent = percent;
-      setState({ status: 'reading', fileName, percent });
+      setState({ status: 'reading', fileName: file.name, percent });
     }
+
+    function showPaywall(): Promise<boolean> {
+      setState({ status: 'idle' });
+      return requestUnlock('routes');
+    }
+
     try {
-      const result = await importGpxFile(services, uri, {
-        signal,
-        onProgress: showProgress,
-        requestUnlock: () => requestUnlock('routes'),
-      });
-      return { status: 'finished', fileName, result };
+      const options = { signal, onProgress: showProgress, requestUnlock: showPaywall };
+      const result = await importGpxFile(services, file.uri, options);
+      return { status: 'finished', fileName: file.name, result };
     } catch (error) {
-      return { status: 'refused', fileName, message: getUserMessage(error, 'gpxImportFailed') };
+      return createRefusal(error, file.name);
     } finally {
-      await journal.fileStorage.deletePath(uri).catch((error: unknown) => {
+      await journal.fileStorage.deletePath(file.uri).catch((error: unknown) => {
         journal.logError('Deferred the deletion of a picked file to the next launch', error);
       });
     }
@@ -66,7 +73,7 @@ export function useGpxImport(): GpxImport {
       case 'cancelled':
         return { status: 'idle' };
       case 'tooLarge':
-        return { status: 'refused', message: getMessageForCode('gpxTooLarge') };
+        return { status: 'refused', errorCode: 'gpxTooLarge' };
       case 'picked':
         return importFile(pickResult.file, signal);
     }
@@ -76,10 +83,7 @@ export function useGpxImport(): GpxImport {
     if (abortControllerRef.current) return;
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
-    const outcome = await pickAndImportFile(signal).catch((error: unknown): GpxImportState => ({
-      status: 'refused',
-      message: getUserMessage(error, 'gpxImportFailed'),
-    }));
+    const outcome = await pickAndImportFile(signal).catch(createRefusal);
     abortControllerRef.current = null;
     // A cancel can arrive after the commit, and then the user must still learn of the new route.
     if (!signal.aborted || outcome.status === 'finished') setState(outcome);

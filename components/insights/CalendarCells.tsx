@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/components/ui/theme';
 import type { Formatter } from '@/lib/format/formatter';
 import { getCurrentLocalTimeMs } from '@/lib/format/localTime';
-import type { CalendarCell } from '@/lib/insights/moodCalendar';
+import type { CalendarCell, CellUnit } from '@/lib/insights/moodCalendar';
 import { isInRange } from '@/lib/insights/periods';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
@@ -20,8 +20,6 @@ export const CELL_DATE_OPTIONS = {
   month: { month: 'long', year: 'numeric' },
   year: { year: 'numeric' },
 } as const;
-
-type CellUnit = keyof typeof CELL_DATE_OPTIONS;
 
 function describeCell(
   { range, walks, mood }: CalendarCell,
@@ -112,17 +110,17 @@ export function PeriodCell({
 
 const useStyles = createThemedStyles((colors) => ({
   day: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.md },
-  periodCell: { width: '25%', padding: 3 },
+  periodCell: { flexGrow: 1, flexBasis: '25%', padding: 3 },
   period: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 48,
+    minHeight: 90,
     gap: SPACING.xxs,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.sm,
     borderWidth: 1,
-    borderColor: colors.surfaceVariant,
+    borderColor: colors.outlineVariant,
   },
   walkedPeriod: { backgroundColor: colors.surfaceVariant },
   pressed: { backgroundColor: colors.surfaceActive },

@@ -11,7 +11,7 @@ import type { TherapistReport } from '@/lib/insights/therapistReport';
 import { SPACING } from '@/lib/theme/metrics';
 
 /** In the order of the table's columns, at the default text size. */
-const COLUMN_WIDTHS = [52, 92, 56, 56, 88, 76, 76, 64, 260];
+const COLUMN_WIDTHS = [46, 88, 50, 50, 82, 72, 72, 60, 260];
 
 interface TableRowProps {
   cells: readonly CsvCell[];

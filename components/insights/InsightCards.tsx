@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/components/services/useFormatter';
 import { Card } from '@/components/ui/Card';
@@ -52,7 +52,7 @@ export function InsightCards({ insights, kind, onSelectPeriod }: InsightCardsPro
   const formatter = useFormatter();
   const { range, moodChanges, moodCounts, timeOfDayGroups, paceGroups } = insights;
   return (
-    <>
+    <View style={styles.cards}>
       <MoodChangeCard changes={moodChanges} />
       <MoodCalendarCard insights={insights} kind={kind} onSelectPeriod={onSelectPeriod} />
       <Card style={styles.totals}>
@@ -75,10 +75,11 @@ export function InsightCards({ insights, kind, onSelectPeriod }: InsightCardsPro
           onPress={() => openReportOptions(range)}
         />
       </RowGroup>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  cards: { gap: SPACING.md, paddingTop: SPACING.xxs },
   totals: { paddingVertical: SPACING.md, paddingHorizontal: 0 },
 });

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useServices } from '@/components/services/servicesContext';
 import { useFormatter } from '@/components/services/useFormatter';
@@ -10,6 +10,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { navigateBack, Screen, ScreenContent, ScreenHeader } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { createThemedStyles } from '@/components/ui/theme';
 import { getCurrentLocalTimeMs } from '@/lib/format/localTime';
 import { loadInsights } from '@/lib/insights/insights';
 import {
@@ -60,14 +62,11 @@ function PeriodContent({ kind, range, onSelectPeriod }: PeriodContentProps): Rea
       />
     );
   }
-  return (
-    <ScreenContent contentContainerStyle={styles.cards}>
-      <InsightCards insights={query.data} kind={kind} onSelectPeriod={onSelectPeriod} />
-    </ScreenContent>
-  );
+  return <InsightCards insights={query.data} kind={kind} onSelectPeriod={onSelectPeriod} />;
 }
 
 function PeriodInsights({ firstLocalStartedAt, lastLocalStartedAt }: JournalExtent): ReactElement {
+  const styles = useStyles();
   const { clock, locale } = useServices();
   const formatter = useFormatter();
   // Starting at the latest walk avoids an empty screen on the first day of a month.
@@ -96,7 +95,6 @@ function PeriodInsights({ firstLocalStartedAt, lastLocalStartedAt }: JournalExte
   return (
     <>
       <ScreenHeader
-        title="Insights"
         actions={
           <>
             <IconButton icon="map-outline" label="Mood map" onPress={() => openMoodMap(range)} />
@@ -108,28 +106,33 @@ function PeriodInsights({ firstLocalStartedAt, lastLocalStartedAt }: JournalExte
           </>
         }
       />
-      <View style={styles.controls}>
-        <ChipGroup
-          label="Period"
-          options={PERIOD_OPTIONS}
-          selectedValue={kind}
-          onSelect={(newKind) => selectPeriod(newKind, anchorMs)}
-        />
-        <PeriodStepper
+      <ScreenContent stickyHeaderIndices={[1]} contentContainerStyle={styles.content}>
+        <Text role="heading" variant="pageTitle">
+          Insights
+        </Text>
+        <View style={styles.controls}>
+          <ChipGroup
+            label="Period"
+            options={PERIOD_OPTIONS}
+            selectedValue={kind}
+            onSelect={(newKind) => selectPeriod(newKind, anchorMs)}
+          />
+          <PeriodStepper
+            kind={kind}
+            title={formatPeriod(kind, range, formatter)}
+            range={range}
+            limits={limits}
+            onStep={(localTimeMs) => selectPeriod(kind, localTimeMs)}
+          />
+        </View>
+        {/* The key keeps one period's cards from showing under another's title. */}
+        <PeriodContent
+          key={`${kind}-${range.startMs}`}
           kind={kind}
-          title={formatPeriod(kind, range, formatter)}
           range={range}
-          limits={limits}
-          onStep={(localTimeMs) => selectPeriod(kind, localTimeMs)}
+          onSelectPeriod={selectPeriod}
         />
-      </View>
-      {/* The key keeps one period's cards from showing under another's title. */}
-      <PeriodContent
-        key={`${kind}-${range.startMs}`}
-        kind={kind}
-        range={range}
-        onSelectPeriod={selectPeriod}
-      />
+      </ScreenContent>
     </>
   );
 }
@@ -161,7 +164,12 @@ export function InsightsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  controls: { paddingHorizontal: PAGE_GUTTER },
-  cards: { gap: SPACING.md, paddingTop: SPACING.xxs },
-});
+const useStyles = createThemedStyles((colors) => ({
+  content: { gap: 0, paddingTop: 0 },
+  controls: {
+    marginHorizontal: -PAGE_GUTTER,
+    paddingHorizontal: PAGE_GUTTER,
+    paddingTop: SPACING.xs,
+    backgroundColor: colors.background,
+  },
+}));

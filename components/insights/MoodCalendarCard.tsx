@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/components/services/useFormatter';
 import { Sheet } from '@/components/ui/Sheet';
+import { describeCalendar } from '@/lib/insights/findings';
 import type { Insights } from '@/lib/insights/insights';
 import { buildCalendarCells, CELL_UNITS, type CalendarCell } from '@/lib/insights/moodCalendar';
 import type { PeriodKind } from '@/lib/insights/periods';
@@ -29,7 +30,6 @@ export function MoodCalendarCard({
   const [openCell, setOpenCell] = useState<CalendarCell | null>(null);
   const cells = useMemo(() => buildCalendarCells(insights, kind), [insights, kind]);
   const unit = CELL_UNITS[kind];
-  const walkedCellCount = cells.filter((cell) => cell.walks.length > 0).length;
 
   function openDay(cell: CalendarCell): void {
     if (cell.walks.length === 1) openWalk(cell.walks[0]!.id);
@@ -38,7 +38,7 @@ export function MoodCalendarCard({
 
   return (
     <InsightCard
-      sentence={`You walked ${unit === 'day' ? 'on' : 'in'} ${formatter.formatCount(walkedCellCount, unit)}`}
+      sentence={describeCalendar(cells, unit, formatter)}
       detail={`Each ${unit} shows its most frequent mood`}
     >
       {unit === 'day' ? (

@@ -1,9 +1,8 @@
 import { range } from 'd3-array';
-import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { FlatList, Pressable, View } from 'react-native';
 
 import { useFormatter } from '@/components/services/useFormatter';
-import { Button } from '@/components/ui/Button';
 import { Emoji } from '@/components/ui/Emoji';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -17,9 +16,9 @@ import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import { InsightCard } from './InsightCard';
 import { openWalk } from './insightsLinks';
 
-const MAX_COLUMN_COUNT = 5;
-const INITIAL_TILE_COUNT = 10;
-const TILES_PER_EXPANSION = 20;
+/** With more walks than this, the tiles scroll, and a cut tile at the edge shows that they do. */
+const MAX_FITTED_TILE_COUNT = 5;
+const SCROLLED_TILE_WIDTH = 56;
 
 const CHANGE_ICONS: Record<MoodTone, IconName> = {
   brighter: 'arrow-up',
@@ -57,45 +56,60 @@ function MoodChangeTile({ walk, firstEmoji, lastEmoji, tone }: MoodChange): Reac
   );
 }
 
-export function MoodChangeCard({ changes }: { changes: readonly MoodChange[] }): ReactElement {
+/** In time order, and scrolled to the latest walk. */
+function ScrolledTiles({ changes }: { changes: readonly MoodChange[] }): ReactElement {
   const styles = useStyles();
-  const finding = describeMoodChanges(changes, useFormatter());
-  const [tileCount, setTileCount] = useState(INITIAL_TILE_COUNT);
-  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(MIN_MOOD_CHANGE_COUNT, changes.length));
-  const cellStyle = [styles.cell, { width: `${100 / columnCount}%` as const }];
   return (
-    <InsightCard {...finding}>
-      <View style={styles.grid}>
-        {changes.slice(-tileCount).map((change) => (
-          <View key={change.walk.id} style={cellStyle}>
-            <MoodChangeTile {...change} />
-          </View>
-        ))}
-        {range(changes.length, MIN_MOOD_CHANGE_COUNT).map((index) => (
-          <View key={index} style={cellStyle}>
-            <View style={[styles.tile, styles.emptyTile]}>
-              <Icon name="footsteps-outline" color="outline" />
-            </View>
-          </View>
-        ))}
-      </View>
-      {changes.length > tileCount && (
-        <Button
-          label="Show earlier walks"
-          variant="ghost"
-          onPress={() => setTileCount(tileCount + TILES_PER_EXPANSION)}
-          style={styles.expandButton}
-        />
+    <FlatList
+      horizontal
+      inverted
+      showsHorizontalScrollIndicator={false}
+      data={[...changes].reverse()}
+      keyExtractor={({ walk }) => walk.id}
+      renderItem={({ item }) => (
+        <View style={styles.scrolledCell}>
+          <MoodChangeTile {...item} />
+        </View>
       )}
+      style={styles.list}
+      contentContainerStyle={styles.listContent}
+    />
+  );
+}
+
+/** An outline stands for each walk that the card still waits for. */
+function FittedTiles({ changes }: { changes: readonly MoodChange[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {changes.map((change) => (
+        <MoodChangeTile key={change.walk.id} {...change} />
+      ))}
+      {range(changes.length, MIN_MOOD_CHANGE_COUNT).map((index) => (
+        <View key={index} style={[styles.tile, styles.emptyTile]}>
+          <Icon name="footsteps-outline" color="outline" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function MoodChangeCard({ changes }: { changes: readonly MoodChange[] }): ReactElement {
+  const Tiles = changes.length > MAX_FITTED_TILE_COUNT ? ScrolledTiles : FittedTiles;
+  return (
+    <InsightCard {...describeMoodChanges(changes, useFormatter())}>
+      <Tiles changes={changes} />
     </InsightCard>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  cell: { padding: 3 },
+  row: { flexDirection: 'row', gap: 6 },
+  list: { marginHorizontal: -SPACING.lg },
+  listContent: { gap: 6, paddingHorizontal: SPACING.lg },
+  scrolledCell: { flexDirection: 'row', width: SCROLLED_TILE_WIDTH },
   tile: {
-    flexGrow: 1,
+    flex: 1,
     minHeight: 104,
     alignItems: 'center',
     justifyContent: 'center',
@@ -106,5 +120,4 @@ const useStyles = createThemedStyles((colors) => ({
   plainTile: { backgroundColor: colors.surfaceVariant },
   emptyTile: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
   pressed: { backgroundColor: colors.surfaceActive },
-  expandButton: { marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
 }));

@@ -8,21 +8,15 @@ import { Text } from '@/components/ui/Text';
 import { createThemedStyles, useTheme } from '@/components/ui/theme';
 import { countMoods } from '@/lib/attachments/moods';
 import type { MoodMarker } from '@/lib/insights/moodMap';
-import {
-  countTones,
-  getLeadingTone,
-  MOOD_TONES,
-  TONE_COLOR_NAMES,
-  type MoodTone,
-} from '@/lib/insights/moodTones';
+import { countTones, MOOD_TONES, TONE_COLOR_NAMES, type MoodTone } from '@/lib/insights/moodTones';
 import type { MarkerCluster } from '@/lib/map/markerClusters';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 /** Android clips a marker to its bounds, so this includes the halo and the count. */
 const MARKER_SIZE = 60;
-const BRIGHTER_RADIUS = 21;
+const BRIGHTER_RADIUS = 20;
 const PLAIN_RADIUS = 16;
-const RING_WIDTH = 4;
+const RING_WIDTH = 3.5;
 const MAX_SHOWN_COUNT = 99;
 
 /**
@@ -38,7 +32,7 @@ export function MoodClusterMarker({
   const { colors } = useTheme();
   const emojis = members.map(({ emoji }) => emoji);
   const toneCounts = countTones(emojis);
-  const isBrighter = getLeadingTone(toneCounts) === 'brighter';
+  const isBrighter = toneCounts.brighter > members.length / 2;
   const radius = isBrighter ? BRIGHTER_RADIUS : PLAIN_RADIUS;
   const slices = pie<MoodTone>()
     .sort(null)
@@ -70,7 +64,7 @@ export function MoodClusterMarker({
       <Emoji emoji={countMoods(emojis)[0]!.mood.emoji} size={radius} />
       {members.length > 1 && (
         <View style={[styles.count, { top: halfSize - radius - 6, right: halfSize - radius - 8 }]}>
-          <Text variant="labelStrong" color="onOverlay" allowFontScaling={false}>
+          <Text variant="labelStrong" allowFontScaling={false}>
             {members.length > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : members.length}
           </Text>
         </View>
@@ -93,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
-    borderColor: colors.overlayOutline,
-    backgroundColor: colors.overlay,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
   },
 }));

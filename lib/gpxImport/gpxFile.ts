@@ -1,12 +1,12 @@
 import type { FileStorage } from '@/lib/device/fileStorage';
+import type { TimeSlicer } from '@/lib/device/timeSlicer';
 import { AppError } from '@/lib/errors/appError';
 
 import type { GpxDocument } from './gpxDocument';
 import { createGpxParser } from './gpxParser';
-import type { TimeSlicer } from './timeSlicer';
 
 export const MAX_GPX_SIZE_BYTES = 20 * 1024 * 1024;
-const CHUNK_SIZE_BYTES = 16 * 1024;
+const CHUNK_SIZE_BYTES = 8 * 1024;
 
 function decodeChunk(decoder: TextDecoder, bytes: Uint8Array): string {
   try {
@@ -22,24 +22,21 @@ export async function readGpxFile(
   slicer: TimeSlicer,
   onProgress: (fraction: number) => void,
 ): Promise<GpxDocument> {
-  const reader = await fileStorage.openReader(uri);
-  try {
-    if (reader.sizeBytes > MAX_GPX_SIZE_BYTES) {
-      throw new AppError(
-        'gpxTooLarge',
-        `Unsupported sizeBytes: expected <= ${MAX_GPX_SIZE_BYTES}, received ${reader.sizeBytes}`,
-      );
-    }
-    const decoder = new TextDecoder('utf-8', { fatal: true });
-    const parser = createGpxParser();
-    for (let offsetBytes = 0; offsetBytes < reader.sizeBytes; offsetBytes += CHUNK_SIZE_BYTES) {
-      const bytes = await reader.readBytes(offsetBytes, CHUNK_SIZE_BYTES);
-      parser.appendText(decodeChunk(decoder, bytes));
-      onProgress((offsetBytes + bytes.length) / reader.sizeBytes);
-      await slicer.yieldWhenDue();
-    }
-    return parser.finishDocument();
-  } finally {
-    await reader.close();
+  const sizeBytes = (await fileStorage.getFileSizeBytes(uri)) ?? 0;
+  if (sizeBytes > MAX_GPX_SIZE_BYTES) {
+    throw new AppError(
+      'gpxTooLarge',
+      `Unsupported sizeBytes: expected <= ${MAX_GPX_SIZE_BYTES}, received ${sizeBytes}`,
+    );
   }
+  const bytes = await fileStorage.readFile(uri);
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const parser = createGpxParser();
+  for (let offsetBytes = 0; offsetBytes < bytes.length; offsetBytes += CHUNK_SIZE_BYTES) {
+    const chunk = bytes.subarray(offsetBytes, offsetBytes + CHUNK_SIZE_BYTES);
+    parser.appendText(decodeChunk(decoder, chunk));
+    onProgress((offsetBytes + chunk.length) / bytes.length);
+    await slicer.yieldWhenDue();
+  }
+  return parser.finishDocument();
 }

@@ -3,6 +3,7 @@ import { group, sum } from 'd3-array';
 import { insertAttachments } from '@/lib/attachments/attachmentQueries';
 import { canAddRoute } from '@/lib/billing/freeTier';
 import type { SqlReader, SqlWriter } from '@/lib/database/sqlConnection';
+import { createTimeSlicer, type TimeSlicer } from '@/lib/device/timeSlicer';
 import { AppError } from '@/lib/errors/appError';
 import { commitJournalChange, type Journal } from '@/lib/journal/journal';
 import type { Route } from '@/lib/routes/route';
@@ -19,7 +20,6 @@ import { insertPauseIntervals, insertTrackPoints } from '@/lib/track/trackQuerie
 import { readGpxFile } from './gpxFile';
 import { buildImportedRoute } from './importedRoute';
 import { buildImportedWalks } from './importedWalks';
-import { createTimeSlicer, type TimeSlicer } from './timeSlicer';
 import { placeWaypoints } from './waypointPlacement';
 
 /** The share of the progress bar that reading fills. Saving fills the rest. */
@@ -106,6 +106,8 @@ export async function importGpxFile(
 
   if (contents.length > 0) {
     if (!(await hasRoomForRoutes(journal.database, settings, contents.length))) {
+      // Never opens the Paywall for an import that was cancelled meanwhile.
+      await slicer.yieldWhenDue();
       await requestUnlock?.();
     }
     await commitJournalChange(journal, async (transaction) => {

@@ -3,26 +3,19 @@ import {
   MAX_NOTE_LENGTH,
   type NoteAttachment,
 } from '@/lib/attachments/attachment';
+import type { TimeSlicer } from '@/lib/device/timeSlicer';
 import type { Journal } from '@/lib/journal/journal';
 import type { RouteContent } from '@/lib/routes/routeContent';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from '@/lib/routes/routeText';
-import {
-  computeRouteTotals,
-  computeTrackProfile,
-  type TrackProfile,
-} from '@/lib/routes/routeTotals';
-import { SMOOTHING_RADIUS } from '@/lib/track/speed';
+import { computeRouteTotals } from '@/lib/routes/routeTotals';
 import type { TrackPoint } from '@/lib/track/trackPoint';
 
+import { computeProfileInBatches, sampleTrack } from './batchedTotals';
 import type { GpxWaypoint } from './gpxDocument';
 import type { ImportedWalk } from './importedWalks';
-import type { TimeSlicer } from './timeSlicer';
 import type { PlacedWaypoint } from './waypointPlacement';
 
 const FALLBACK_TITLE = 'Imported walk';
-
-/** The points beyond a batch on which its speeds depend: the smoothing window, and one neighbour. */
-const PROFILE_OVERLAP = SMOOTHING_RADIUS + 1;
 
 /** Cuts at `maxLength` UTF-16 units, and never inside a surrogate pair. */
 function truncateText(text: string, maxLength: number): string {
@@ -49,26 +42,11 @@ async function deriveRouteId(
   return digest.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*$/, '$1-$2-8$3-8$4-$5');
 }
 
-async function computeProfileInBatches(
-  points: readonly TrackPoint[],
-  slicer: TimeSlicer,
-): Promise<TrackProfile> {
-  const profile: TrackProfile = { distancesM: [], speedsMps: [] };
-  await slicer.runInBatches(points.length, (startIndex, endIndex) => {
-    const firstIndex = Math.max(0, startIndex - PROFILE_OVERLAP);
-    const batchProfile = computeTrackProfile(points.slice(firstIndex, endIndex + PROFILE_OVERLAP));
-    const baseDistanceM = profile.distancesM[firstIndex] ?? 0;
-    for (let index = startIndex; index < endIndex; index++) {
-      profile.distancesM.push(baseDistanceM + batchProfile.distancesM[index - firstIndex]!);
-      profile.speedsMps.push(batchProfile.speedsMps[index - firstIndex]!);
-    }
-  });
-  return profile;
-}
-
 function buildNoteText({ name, description }: GpxWaypoint): string {
-  const text = description === '' || description === name ? name : `${name}\n${description}`;
-  return truncateText(text, MAX_NOTE_LENGTH);
+  if (description === '') return truncateText(name, MAX_NOTE_LENGTH);
+  // Our own export names every note "Note", and receivers often repeat the name as the description.
+  const isNameRedundant = name === 'Note' || name === description;
+  return truncateText(isNameRedundant ? description : `${name}\n${description}`, MAX_NOTE_LENGTH);
 }
 
 export async function buildImportedRoute(
@@ -80,6 +58,7 @@ export async function buildImportedRoute(
   const { points, pauses } = walk;
   const routeId = await deriveRouteId(journal, points, slicer);
   const profile = await computeProfileInBatches(points, slicer);
+  const sample = await sampleTrack(points, profile, slicer);
   const times = { startedAt: points[0]!.t, endedAt: points.at(-1)!.t };
   const importedAt = journal.clock.getTimeMs();
 
@@ -110,7 +89,7 @@ export async function buildImportedRoute(
       status: 'saved',
       createdAt: importedAt,
       updatedAt: importedAt,
-      ...computeRouteTotals(times, points, pauses, profile),
+      ...computeRouteTotals(times, sample.points, pauses, sample.profile),
     },
     points,
     pauses,

@@ -1,11 +1,11 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
+import type { TimeSlicer } from '@/lib/device/timeSlicer';
 import { AppError } from '@/lib/errors/appError';
 import type { PauseInterval, TrackPoint } from '@/lib/track/trackPoint';
 
 import type { GpxDocument, GpxPoint, GpxTrack } from './gpxDocument';
 import { resolvePointTimes } from './pointTimes';
-import type { TimeSlicer } from './timeSlicer';
 
 /** Receivers start a new track at each loss of signal, so tracks this close are one walk. */
 const MAX_TRACK_GAP_MS = 6 * millisecondsInHour;

@@ -1,5 +1,6 @@
+import type { TimeSlicer } from '@/lib/device/timeSlicer';
+
 import type { GpxPoint } from './gpxDocument';
-import type { TimeSlicer } from './timeSlicer';
 
 /** True when the neighbours are in order and `t` is not between them. */
 function isOutlier(t: number, previous?: GpxPoint, next?: GpxPoint): boolean {

@@ -1,11 +1,11 @@
 import { bisector } from 'd3-array';
 
+import type { TimeSlicer } from '@/lib/device/timeSlicer';
 import { computeDistanceM } from '@/lib/track/geodesy';
 import type { TrackPoint } from '@/lib/track/trackPoint';
 
 import type { GpxWaypoint } from './gpxDocument';
 import type { ImportedWalk } from './importedWalks';
-import type { TimeSlicer } from './timeSlicer';
 
 /** Bounds the cost of placing one waypoint on a long track. */
 const MAX_SAMPLE_COUNT = 500;

@@ -1,10 +1,11 @@
 /** The sentence of each card. It reports what was counted, never a cause, score or diagnosis. */
-import { sum } from 'd3-array';
+import { max, sum } from 'd3-array';
 
 import type { MoodCount } from '@/lib/attachments/moods';
 import type { Formatter } from '@/lib/format/formatter';
 
 import { countChangeTones, type MoodChange } from './insights';
+import type { CalendarCell, CellUnit } from './moodCalendar';
 import type { MoodGroup } from './moodGroups';
 import { getLeadingTone, sumToneCounts, type MoodTone } from './moodTones';
 
@@ -54,6 +55,25 @@ export function describeMoodChanges(
       : `Your mood went different ways on these ${total} walks`,
     detail: `${formatNumber(counts.brighter)} brighter · ${formatNumber(counts.middle)} much the same · ${formatNumber(counts.heavier)} heavier`,
   };
+}
+
+export function describeCalendar(
+  cells: readonly CalendarCell[],
+  unit: CellUnit,
+  { formatCount, formatDate }: Formatter,
+): string {
+  const walkedCells = cells.filter(({ walks }) => walks.length > 0);
+  if (unit === 'day') return `You walked on ${formatCount(walkedCells.length, 'day')}`;
+  const maxWalkCount = max(walkedCells, ({ walks }) => walks.length);
+  const [busiestCell, ...tiedCells] = walkedCells.filter(
+    ({ walks }) => walks.length === maxWalkCount,
+  );
+  if (!busiestCell || tiedCells.length > 0 || walkedCells.length < 2) {
+    return `Your walks, ${unit} by ${unit}`;
+  }
+  const nameOptions =
+    unit === 'month' ? ({ month: 'long' } as const) : ({ year: 'numeric' } as const);
+  return `You walked most often in ${formatDate(busiestCell.range.startMs, 0, nameOptions)}`;
 }
 
 export function describeMoodCounts(

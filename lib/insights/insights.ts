@@ -31,7 +31,9 @@ export interface Insights {
 }
 
 export function countWalkMoods(walks: readonly Walk[]): MoodCount[] {
-  return countMoods(walks.flatMap((walk) => walk.moods.map((mood) => mood.emoji)));
+  const emojis: MoodEmoji[] = [];
+  for (const { moods } of walks) for (const { emoji } of moods) emojis.push(emoji);
+  return countMoods(emojis);
 }
 
 export function countChangeTones(changes: readonly MoodChange[]): ToneCounts {
@@ -57,8 +59,9 @@ export async function loadInsights(reader: SqlReader, range: DateRange): Promise
   await yieldToEventLoop();
   const moodCounts = countWalkMoods(walks);
   await yieldToEventLoop();
-  const timeOfDayGroups = groupMoods(walks, TIME_OF_DAY_GROUPING);
+  const timeOfDayGroups = await groupMoods(walks, TIME_OF_DAY_GROUPING);
   await yieldToEventLoop();
+  const paceGroups = await groupMoods(walks, PACE_GROUPING);
   return {
     range,
     walks,
@@ -67,6 +70,6 @@ export async function loadInsights(reader: SqlReader, range: DateRange): Promise
     moodChanges,
     moodCounts,
     timeOfDayGroups,
-    paceGroups: groupMoods(walks, PACE_GROUPING),
+    paceGroups,
   };
 }

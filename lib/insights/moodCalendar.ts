@@ -10,6 +10,8 @@ export const CELL_UNITS = { week: 'day', month: 'day', year: 'month', all: 'year
 
 const startBisector = bisector((walk: Walk) => walk.localStartedAt);
 
+export type CellUnit = (typeof CELL_UNITS)[PeriodKind];
+
 export interface CalendarCell {
   range: DateRange;
   walks: Walk[];

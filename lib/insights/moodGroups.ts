@@ -1,3 +1,4 @@
+import { createTimeSlicer } from '@/lib/device/timeSlicer';
 import { convertToLocalTimeMs } from '@/lib/format/localTime';
 import { getSpeedBand } from '@/lib/track/speed';
 
@@ -55,17 +56,18 @@ export const PACE_GROUPING: Grouping<'standing' | 'slow' | 'medium' | 'fast'> = 
 };
 
 /** Returns every group of `grouping`, in its order, including the empty ones. */
-export function groupMoods<Key extends string>(
+export async function groupMoods<Key extends string>(
   walks: readonly Walk[],
   { groups, getKey }: Grouping<Key>,
-): MoodGroup[] {
+): Promise<MoodGroup[]> {
   const groupsByKey = new Map<string, MoodGroup>(
     Object.entries<GroupText>(groups).map(([key, text]) => [
       key,
       { ...text, toneCounts: createToneCounts(), walkCount: 0 },
     ]),
   );
-  for (const walk of walks) {
+
+  function addWalk(walk: Walk): void {
     const groupsOfWalk = new Set<MoodGroup>();
     for (const mood of walk.moods) {
       const key = getKey(mood, walk);
@@ -76,5 +78,9 @@ export function groupMoods<Key extends string>(
     }
     for (const group of groupsOfWalk) group.walkCount++;
   }
+
+  await createTimeSlicer().runInBatches(walks.length, (startIndex, endIndex) =>
+    walks.slice(startIndex, endIndex).forEach(addWalk),
+  );
   return [...groupsByKey.values()];
 }

@@ -1,5 +1,6 @@
 import type { MoodEmoji } from '@/lib/attachments/moods';
 import type { SqlReader } from '@/lib/database/sqlConnection';
+import { createTimeSlicer } from '@/lib/device/timeSlicer';
 import type { MapMarker } from '@/lib/map/markerClusters';
 import { parseRouteBounds, parseThumbnailRuns, type Route } from '@/lib/routes/route';
 import { unwrapLongitude, type Bounds } from '@/lib/track/geodesy';
@@ -54,7 +55,7 @@ function listMarkers(walk: Walk): MoodMarker[] {
 /** Draws each walk from its thumbnail line, so it reads no track point. */
 export async function loadMoodMap(reader: SqlReader, walks: readonly Walk[]): Promise<MoodMap> {
   const stride = Math.ceil(walks.length / FULL_DETAIL_WALK_COUNT);
-  const markers = walks.flatMap(listMarkers);
+  const markers: MoodMarker[] = [];
   const lineChunks: SpeedRun[][] = [];
   let bounds: Bounds | null = null;
 
@@ -70,6 +71,11 @@ export async function loadMoodMap(reader: SqlReader, walks: readonly Walk[]): Pr
       }
     },
   );
-  for (const { lat, lon } of markers) bounds = mergeBounds(bounds, [lon, lat, lon, lat]);
+  await createTimeSlicer().runInBatches(walks.length, (startIndex, endIndex) => {
+    for (const marker of walks.slice(startIndex, endIndex).flatMap(listMarkers)) {
+      markers.push(marker);
+      bounds = mergeBounds(bounds, [marker.lon, marker.lat, marker.lon, marker.lat]);
+    }
+  });
   return { walkCount: walks.length, lineChunks, markers, bounds };
 }

@@ -27,7 +27,7 @@ const STYLES = `
   .charts .caption { margin-bottom: 8px; font-size: 13px; }
   .bars { display: grid; grid-template-columns: auto 1fr auto; gap: 4px 10px; align-items: center; font-size: 13px; }
   .bars .supporting { text-align: right; }
-  .bar { display: flex; gap: 2px; height: 10px; }
+  .bar { display: flex; gap: 2px; height: 10px; border-radius: 3px; background: ${PAPER_COLORS.surfaceVariant}; }
   .bar span { border-radius: 3px; }
   .key { margin-top: 20px; padding: 12px 14px; border-radius: 14px; font-size: 12px; line-height: 18px;
     background: ${PAPER_COLORS.background}; break-inside: avoid; }

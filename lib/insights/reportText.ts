@@ -42,8 +42,8 @@ export function buildReportCharts(insights: Insights, formatter: Formatter): Rep
       bars: buildMoodCountBars(moodCounts, formatter),
     },
     {
-      title: 'Last mood against first',
-      caption: `On ${formatter.formatCount(moodChanges.length, 'walk')} with two or more moods.`,
+      title: 'How walks ended',
+      caption: `The last mood against the first, on ${formatter.formatCount(moodChanges.length, 'walk')}.`,
       bars: buildMoodChangeBars(moodChanges, formatter),
     },
     {

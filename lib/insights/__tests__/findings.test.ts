@@ -1,7 +1,20 @@
 import { countMoods, type MoodEmoji } from '@/lib/attachments/moods';
 
-import { describeMoodChanges, describeMoodCounts, describeTimesOfDay } from '../findings';
-import { formatter, loadJanuaryInsights } from './insightsFixtures';
+import {
+  describeCalendar,
+  describeMoodChanges,
+  describeMoodCounts,
+  describeTimesOfDay,
+} from '../findings';
+import { buildCalendarCells } from '../moodCalendar';
+import { getUnitRange } from '../periods';
+import { listWalks } from '../walkQueries';
+import {
+  createJournalWithWalks,
+  formatter,
+  JANUARY,
+  loadJanuaryInsights,
+} from './insightsFixtures';
 
 const splitEmojis = (text: string) => Array.from(text) as MoodEmoji[];
 
@@ -27,6 +40,24 @@ describe('describeMoodChanges', () => {
     [['😟😌', '😌😟', '😌😌'], 'Your mood went different ways on these 3 walks'],
   ])('describes %j', async (walks, expectedSentence) => {
     expect((await describeWalks(walks)).sentence).toBe(expectedSentence);
+  });
+});
+
+describe('describeCalendar', () => {
+  it.each([
+    [[0, 2, 2], 'You walked most often in March'],
+    [[0, 2], 'Your walks, month by month'],
+    [[2, 2], 'Your walks, month by month'],
+  ])('describes a year with walks in the months %j', async (monthIndexes, expectedSentence) => {
+    const range = getUnitRange('year', JANUARY.startMs);
+    const { journal } = await createJournalWithWalks(
+      monthIndexes.map((monthIndex) => ({ startedAt: Date.UTC(2027, monthIndex) })),
+    );
+    const walks = await listWalks(journal.database, range);
+
+    const cells = buildCalendarCells({ range, walks }, 'year');
+
+    expect(describeCalendar(cells, 'month', formatter)).toBe(expectedSentence);
   });
 });
 

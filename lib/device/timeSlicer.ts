@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '@/lib/device/eventLoop';
+import { yieldToEventLoop } from './eventLoop';
 
 const TIME_SLICE_MS = 20;
 
