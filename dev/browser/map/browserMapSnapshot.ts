@@ -26,7 +26,9 @@ async function renderSnapshot(
     );
     await map.once('idle');
     const dataUri = map.getCanvas().toDataURL('image/png');
+    const roads = map.querySourceFeatures('streets', { sourceLayer: 'transportation' });
     map.remove();
+    if (roads.length === 0) throw new Error('The camera is outside the fixture tiles');
     return { dataUri, attribution: FIXTURE_STREET_TILES.attribution };
   } finally {
     container.remove();
