@@ -8,19 +8,15 @@ import { listAttachments } from '@/lib/attachments/attachmentQueries';
 import { EMPTY_LIVE_LINE, updateLiveLine, type LiveLine } from '@/lib/recording/liveLine';
 import type { Position } from '@/lib/track/trackPoint';
 
-import { useIsInFront } from './useIsInFront';
-
 const NO_ATTACHMENTS: Attachment[] = [];
 
-/** Reads new points whenever `lastPointAt` changes, and catches up on return to the front. */
+/** Reads new points whenever `lastPointAt` changes. */
 function useLiveLine(routeId: string, lastPointAt: number | null): LiveLine {
   const { journal } = useServices();
-  const isInFront = useIsInFront();
   const [line, setLine] = useState(EMPTY_LIVE_LINE);
   const latestLineRef = useRef(line);
 
   useEffect(() => {
-    if (!isInFront) return;
     updateLiveLine(journal.database, routeId, latestLineRef.current).then(
       (updatedLine) => {
         latestLineRef.current = updatedLine;
@@ -28,7 +24,7 @@ function useLiveLine(routeId: string, lastPointAt: number | null): LiveLine {
       },
       (error: unknown) => journal.logError(`Could not read the line of route ${routeId}`, error),
     );
-  }, [journal, routeId, lastPointAt, isInFront]);
+  }, [journal, routeId, lastPointAt]);
 
   return line;
 }

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AddAttachmentSheets } from '@/components/attachments/AddAttachmentSheets';
 import { useServices } from '@/components/services/servicesContext';
@@ -11,6 +11,8 @@ import { getUserMessage } from '@/lib/errors/appError';
 import type { UnfinishedRouteState } from '@/lib/recording/recorderState';
 
 import { LiveMap } from './LiveMap';
+import { canLocate } from './locationProblems';
+import { NoPositionHint } from './NoPositionHint';
 import { RecordingHeader } from './RecordingHeader';
 import { RecordingPanel } from './RecordingPanel';
 import { getStatusLabel } from './statusText';
@@ -19,11 +21,16 @@ import { useKeepAwake } from './useKeepAwake';
 import { useLastRouteState } from './useLastRouteState';
 import { useNavigationHold } from './useRecordingNavigation';
 
-function Recording({ state }: { state: UnfinishedRouteState }): ReactElement {
+const Recording = memo(function Recording({
+  state,
+}: {
+  state: UnfinishedRouteState;
+}): ReactElement {
   const { recorder } = useServices();
   const [openSheet, setOpenSheet] = useState<'add' | 'stop' | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
+  const mapHeight = useWindowDimensions().height - headerHeight - panelHeight;
   const isActive = state.status === 'recording' || state.status === 'paused';
   useKeepAwake(useIsInFront() && isActive);
   useAnnouncement(getStatusLabel(state));
@@ -44,6 +51,12 @@ function Recording({ state }: { state: UnfinishedRouteState }): ReactElement {
         topInset={headerHeight}
         bottomInset={panelHeight}
       />
+      {!state.position && panelHeight > 0 && (
+        <NoPositionHint
+          canLocate={canLocate(state)}
+          frame={{ top: headerHeight, height: mapHeight }}
+        />
+      )}
       <RecordingHeader
         state={state}
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
@@ -72,7 +85,7 @@ function Recording({ state }: { state: UnfinishedRouteState }): ReactElement {
       />
     </>
   );
-}
+});
 
 export function RecordingScreen(): ReactElement {
   const styles = useStyles();

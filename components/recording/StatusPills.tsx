@@ -9,6 +9,7 @@ import type { LiveReadings, UnfinishedRouteState } from '@/lib/recording/recorde
 import type { ColorName } from '@/lib/theme/colors';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/metrics';
 
+import { canLocate } from './locationProblems';
 import { getStatusLabel } from './statusText';
 
 const MAX_FONT_SCALE = 1.4;
@@ -18,9 +19,10 @@ interface PillProps {
   iconSize: number;
   iconColor: ColorName;
   label: string;
+  hasCountdown?: boolean;
 }
 
-function Pill({ icon, iconSize, iconColor, label }: PillProps): ReactElement {
+function Pill({ icon, iconSize, iconColor, label, hasCountdown }: PillProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.pill}>
@@ -29,7 +31,7 @@ function Pill({ icon, iconSize, iconColor, label }: PillProps): ReactElement {
         variant="supportingStrong"
         color="onOverlay"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.label}
+        style={hasCountdown && styles.countdown}
       >
         {label}
       </Text>
@@ -61,8 +63,7 @@ interface StatusPillsProps {
 export function StatusPills({ state, readings }: StatusPillsProps): ReactElement {
   const styles = useStyles();
   const { remainingS, signalQuality } = readings;
-  const isLocationOff =
-    state.locationProblem !== null && state.locationProblem !== 'foregroundOnly';
+  const isLocationOff = !canLocate(state);
   const isSignalGood = signalQuality === 'good' && !isLocationOff;
   const needsAttention = state.status !== 'recording' || state.isLimitNear;
   return (
@@ -70,6 +71,7 @@ export function StatusPills({ state, readings }: StatusPillsProps): ReactElement
       <Pill
         icon="ellipse"
         iconSize={10}
+        hasCountdown={Boolean(remainingS)}
         iconColor={needsAttention ? 'onOverlayWarning' : 'onOverlayAccent'}
         label={remainingS ? `${formatTimer(remainingS)} left` : getStatusLabel(state)}
       />
@@ -105,5 +107,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.overlay,
     boxShadow: FLOATING_SHADOW,
   },
-  label: { fontVariant: ['tabular-nums'] },
+  countdown: { fontVariant: ['tabular-nums'] },
 }));

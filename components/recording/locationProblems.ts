@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { LocationProblem } from '@/lib/recording/locationService';
+import type { UnfinishedRouteState } from '@/lib/recording/recorderState';
 import type { AppServices } from '@/lib/services/appServices';
 
 /** The problems with which no path can be drawn. */
@@ -27,6 +28,10 @@ export const LOCATION_PROBLEM_TEXT: Record<
       'Switch on precise location for Ambleline. An approximate one is too rough to draw a path.',
   },
 };
+
+export function canLocate({ locationProblem }: UnfinishedRouteState): boolean {
+  return locationProblem === null || locationProblem === 'foregroundOnly';
+}
 
 /** Shows the system's prompt where it still can appear, and opens the system settings otherwise. */
 export async function requestLocationRemedy(

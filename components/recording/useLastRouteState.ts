@@ -1,13 +1,19 @@
 import { useState } from 'react';
 
+import { useLifecycleState } from '@/components/services/useLifecycleState';
 import type { UnfinishedRouteState } from '@/lib/recording/recorderState';
 
 import { useRecorderState } from './useRecorderState';
 
-/** Keeps the last state once the recorder is idle, so that a screen stays whole while it leaves. */
+/**
+ * Keeps the last state once the recorder is idle, so that a screen stays whole while it leaves, and
+ * while the app is in the background, so that a walk in a pocket redraws no map.
+ */
 export function useLastRouteState(): UnfinishedRouteState | null {
   const state = useRecorderState();
+  const isInBackground = useLifecycleState() === 'background';
   const [lastState, setLastState] = useState<UnfinishedRouteState | null>(null);
-  if (state.status !== 'idle' && state !== lastState) setLastState(state);
-  return state.status === 'idle' ? lastState : state;
+  if (state.status === 'idle' || (isInBackground && lastState)) return lastState;
+  if (state !== lastState) setLastState(state);
+  return state;
 }

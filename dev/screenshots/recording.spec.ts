@@ -23,6 +23,13 @@ async function addMood(page: Page, moodName: string) {
   await page.getByText('Mood added').waitFor({ state: 'hidden' });
 }
 
+/** Walks with the phone in a pocket, so that the map is drawn once instead of for each batch. */
+async function walkInBackground(page: Page, durationS: number) {
+  await page.evaluate(() => ambleline.device.lifecycle.setState('background'));
+  await simulateWalk(page, durationS);
+  await page.evaluate(() => ambleline.device.lifecycle.setState('active'));
+}
+
 function setGpsQuality(page: Page, gpsQuality: 'good' | 'weak' | 'lost') {
   return page.evaluate(
     (quality) => ambleline.previewState.setState({ gpsQuality: quality }),
@@ -56,9 +63,9 @@ test('Recording and Save Route', async ({ page }) => {
   await startRecording(page);
   await takeScreenshot(page, 'recording-waiting');
 
-  await simulateWalk(page, 240);
+  await walkInBackground(page, 240);
   await addMood(page, 'Thoughtful');
-  await simulateWalk(page, 300);
+  await walkInBackground(page, 300);
   await takeScreenshot(page, 'recording-good-signal');
 
   await page.mouse.move(120, 220);
@@ -72,14 +79,20 @@ test('Recording and Save Route', async ({ page }) => {
   await takeScreenshot(page, 'recording-auto-paused');
 
   await setGpsQuality(page, 'weak');
-  await simulateWalk(page, 60);
+  await walkInBackground(page, 60);
   await takeScreenshot(page, 'recording-weak-signal');
   await setGpsQuality(page, 'lost');
-  await simulateWalk(page, 30);
+  await walkInBackground(page, 30);
   await takeScreenshot(page, 'recording-lost-signal');
 
   await setGpsQuality(page, 'good');
-  await simulateWalk(page, 3000);
+  await walkInBackground(page, 300);
+  await page.evaluate(() =>
+    ambleline.previewState.setState(({ clockOffsetMs }) => ({
+      clockOffsetMs: clockOffsetMs + 3_000_000,
+    })),
+  );
+  await walkInBackground(page, 10);
   await pressButton(page, 'Pause');
   await takeScreenshot(page, 'recording-paused');
 
@@ -104,15 +117,15 @@ test('Recording on the free tier', async ({ page }) => {
   await openApp(page, { isFullVersion: false });
   await setLocationAccess(page, { background: 'undetermined' });
   await startRecording(page);
-  await simulateWalk(page, 200);
+  await walkInBackground(page, 200);
   await takeScreenshot(page, 'recording-countdown-while-using');
 
   await pressButton(page, 'Allow Always');
   await page.evaluate(() => ambleline.streetTilesEnabledStore.setState(false));
-  await simulateWalk(page, 880);
+  await walkInBackground(page, 880);
   await takeScreenshot(page, 'recording-limit-warning');
 
-  await simulateWalk(page, 120);
+  await walkInBackground(page, 120);
   await page.getByRole('textbox', { name: 'Title' }).waitFor();
   await takeScreenshot(page, 'save-route-free-limit');
 });
@@ -132,7 +145,7 @@ test('Recording without location', async ({ page }) => {
 
   await setLocationAccess(page, { isPrecise: true });
   await setGpsQuality(page, 'lost');
-  await simulateWalk(page, 120);
+  await walkInBackground(page, 120);
   await takeScreenshot(page, 'recording-no-signal-yet');
 
   await page.goto('/');

@@ -1,5 +1,6 @@
 /** Applies fixes to a session: gaps, pauses, automatic pauses and the track. Every function is pure. */
 import { computeDistanceM } from '@/lib/track/geodesy';
+import type { PauseInterval } from '@/lib/track/trackPoint';
 
 import { parseAccurateFix, type AccurateFix } from './fixFilter';
 import type { LocationFix } from './locationService';
@@ -46,18 +47,25 @@ function applyFix(previous: Session, rawFix: LocationFix, isAutoPauseOn: boolean
   const fix = hasReportedSpeed ? accurateFix : { ...accurateFix, speedMps: null };
 
   // A fix can arrive seconds late, so its own time decides on which side of a pause it falls.
-  const pause = session.pauses.findLast(({ start }) => start < fix.t);
-  const isOpenAutoPause = pause?.source === 'auto' && pause.end === null;
-  const pauseEnd = !pause || isOpenAutoPause ? -Infinity : (pause.end ?? Infinity);
-  const isSegmentOver = (session.track.segment?.lastFix.t ?? Infinity) < pauseEnd;
-  const currentTrack = isSegmentOver ? endSegment(session.track) : session.track;
-  if (fix.t < pauseEnd) return { ...session, hasReportedSpeed, track: currentTrack, position: fix };
+  const pause = findSegmentBreak(session.pauses, fix.t);
+  const lastPointAt = session.track.segment?.lastPoint.t ?? Infinity;
+  const currentTrack =
+    pause && lastPointAt <= pause.start ? endSegment(session.track) : session.track;
+  if (pause && fix.t < (pause.end ?? Infinity)) {
+    return { ...session, hasReportedSpeed, track: currentTrack, position: fix };
+  }
 
   const { track, believedFixes } = filterJumps(currentTrack, fix);
   return believedFixes.reduce<Session>(
     (current, believedFix) => applyBelievedFix(current, believedFix, isAutoPauseOn),
     { ...session, hasReportedSpeed, track },
   );
+}
+
+/** Returns the last pause to start before `t`, unless it is automatic and open: that one needs fixes. */
+function findSegmentBreak(pauses: PauseInterval[], t: number): PauseInterval | undefined {
+  const pause = pauses.findLast(({ start }) => start < t);
+  return pause?.source === 'auto' && pause.end === null ? undefined : pause;
 }
 
 function applyGap(session: Session, t: number): Session {

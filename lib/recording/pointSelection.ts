@@ -1,7 +1,7 @@
 /** Decides which believed fixes to store, so that position noise is not counted as distance. */
 import { computeDistanceM } from '@/lib/track/geodesy';
 
-import type { AccurateFix } from './fixFilter';
+import { computeImpliedSpeedMps, type AccurateFix } from './fixFilter';
 
 export const MOVING_SPEED_MPS = 0.3;
 /** Above this, one reading shows movement. A phone lying still reports up to about 0.7 m/s. */
@@ -95,8 +95,5 @@ export function isLastFixMidStride(segment: Segment): boolean {
   if (lastFix.t === lastPoint.t) return false;
   if (lastFix.speedMps !== null) return isMoving(segment) || hasDefiniteSpeed(lastFix);
   // With no reported speed, only a walker who has covered ground before is taken to be moving.
-  const elapsedS = (lastFix.t - lastPoint.t) / 1000;
-  return (
-    previousPoint !== null && computeDistanceM(lastPoint, lastFix) >= MOVING_SPEED_MPS * elapsedS
-  );
+  return previousPoint !== null && computeImpliedSpeedMps(lastPoint, lastFix) > DEFINITE_SPEED_MPS;
 }

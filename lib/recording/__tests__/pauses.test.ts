@@ -154,6 +154,16 @@ describe('auto-pause', () => {
     expect(getState()).toMatchObject({ status: 'paused', pauseSource: 'manual' });
   });
 
+  it('starts a new segment when the user resumes at the time of the last fix', async () => {
+    const { recorder, walker, stopAndLoadRoute } = await startTestWalk({ autoPause: true });
+    await walker.stand(70);
+
+    await recorder.resume();
+    await walker.walk(1);
+
+    expect((await stopAndLoadRoute()).points.map((point) => point.segmentIndex)).toEqual([0, 1]);
+  });
+
   it('waits another 60 s after the user resumes', async () => {
     const { recorder, walker, getState } = await startTestWalk({ autoPause: true });
     await walker.stand(90);

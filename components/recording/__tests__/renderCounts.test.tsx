@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { RouteThumbnail } from '@/components/map/RouteThumbnail';
 import { FakeMapView } from '@/dev/fakes/FakeMapView';
-import { startWalkOnScreen } from '@/test/helpers/recordingScreens';
+import { setLifecycleState, startWalkOnScreen } from '@/test/helpers/recordingScreens';
 import { flushPendingWork, press } from '@/test/helpers/renderApp';
 import { createTestDevice, type TestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
@@ -40,5 +40,18 @@ describe('a timer tick', () => {
     await press('Back to Routes');
 
     expect(await countRendersDuringTicks(device, RouteThumbnail)).toBe(0);
+  });
+});
+
+describe('a fix in the background', () => {
+  it('does not render the map', async () => {
+    const device = await createTestDevice();
+    const { walker } = await startWalkOnScreen(device);
+    await setLifecycleState(device, 'background');
+    jest.mocked(FakeMapView).mockClear();
+
+    await walker.walk(30, { batchSize: 5 });
+
+    expect(FakeMapView).not.toHaveBeenCalled();
   });
 });
