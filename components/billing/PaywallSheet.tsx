@@ -12,8 +12,8 @@ import { PurchaseControls } from './PurchaseControls';
 export type PaywallReason = 'routes' | 'time' | 'media' | 'upgrade';
 
 const HEADINGS: Record<PaywallReason, { title: string; subtitle: string }> = {
-  routes: { title: 'Make room for every walk', subtitle: 'The free version keeps one route.' },
-  time: { title: 'Walk as long as you like', subtitle: 'The free version records 20 minutes.' },
+  routes: { title: 'Room for every walk', subtitle: 'The free version keeps one route.' },
+  time: { title: 'Take all the time you like', subtitle: 'The free version records 20 minutes.' },
   media: {
     title: 'Keep the sound of your walk',
     subtitle: 'Audio and video come with the full version.',

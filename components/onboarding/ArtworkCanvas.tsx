@@ -48,7 +48,7 @@ export function ArtworkCanvas({ drawing, children }: ArtworkCanvasProps): ReactE
 const styles = StyleSheet.create({
   frame: {
     flex: 1,
-    minHeight: 200,
+    minHeight: 150,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

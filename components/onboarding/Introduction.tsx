@@ -1,20 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
-import { ScreenFooter } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { createThemedStyles } from '@/components/ui/theme';
 import { useAndroidBackButton } from '@/components/ui/useAndroidBackButton';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { FLOATING_SHADOW, PAGE_GUTTER, RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { MediaArtwork } from './MediaArtwork';
+import { OnboardingPage } from './OnboardingPage';
 import { PrivacyArtwork } from './PrivacyArtwork';
 import { RecordingArtwork } from './RecordingArtwork';
-import { StepIndicator } from './StepIndicator';
 
 const PANELS = [
   {
@@ -35,7 +31,6 @@ const PANELS = [
 ];
 
 export function Introduction({ onDone }: { onDone(): void }): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [panelIndex, setPanelIndex] = useState(0);
   const { Artwork, title, message } = PANELS[panelIndex]!;
@@ -48,48 +43,37 @@ export function Introduction({ onDone }: { onDone(): void }): ReactElement {
     Gesture.Fling().direction(Directions.RIGHT).runOnJS(true).onStart(showPrevious),
   );
   useAndroidBackButton(panelIndex > 0, showPrevious);
-  useAnnouncement(panelIndex > 0 ? title : null);
 
   return (
-    <View style={styles.screen}>
-      <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.content}>
-        <GestureDetector gesture={swipe} touchAction="pan-y">
-          <View collapsable={false} style={styles.content}>
-            <Artwork />
-            <View style={styles.text}>
-              <Text variant="supportingStrong" color="onPrimaryContainer">
-                Ambleline
-              </Text>
-              <Text role="heading" variant="pageTitle">
-                {title}
-              </Text>
-              <Text color="onSurfaceVariant">{message}</Text>
-              <StepIndicator stepIndex={panelIndex} stepCount={PANELS.length} />
-            </View>
-          </View>
-        </GestureDetector>
-      </ScrollView>
-      <Button
-        label="Skip"
-        variant="secondary"
-        onPress={onDone}
-        style={[styles.skip, { top: insets.top + SPACING.sm }]}
-      />
-      <ScreenFooter hasSurface={false}>
-        <Button label="Continue" onPress={showNext} />
-      </ScreenFooter>
-    </View>
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false} style={styles.screen}>
+        <OnboardingPage
+          artwork={<Artwork />}
+          overline="Ambleline"
+          title={title}
+          message={message}
+          stepIndex={panelIndex}
+          stepCount={PANELS.length}
+        >
+          <Button label="Continue" onPress={showNext} />
+        </OnboardingPage>
+        <Button
+          label="Skip"
+          variant="secondary"
+          onPress={onDone}
+          style={[styles.skip, { top: insets.top + SPACING.sm }]}
+        />
+      </View>
+    </GestureDetector>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1 },
-  text: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
   skip: {
     position: 'absolute',
     right: PAGE_GUTTER,
     borderRadius: RADIUS.pill,
     boxShadow: FLOATING_SHADOW,
   },
-}));
+});

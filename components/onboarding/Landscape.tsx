@@ -9,7 +9,7 @@ export function Landscape(): ReactElement {
   return (
     <>
       <Rect x={-300} y={-300} width={990} height={990} fill={colors.primaryContainer} />
-      <Circle cx={310} cy={96} r={34} fill={colors.onOverlayAccent} />
+      <Circle cx={344} cy={150} r={30} fill={colors.onOverlayAccent} />
       <Path
         d="M-300 250Q-120 150 0 220Q90 140 200 200T400 196T690 200V690H-300Z"
         fill={colors.mapPark}

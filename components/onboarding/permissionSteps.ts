@@ -14,11 +14,11 @@ export interface PermissionStep {
 /** The system offers "Always" only after "While using" was granted. */
 export const BACKGROUND_LOCATION_STEP: PermissionStep = {
   icon: 'moon-outline',
-  title: 'Keep recording in your pocket',
+  title: 'Phone in pocket',
   explanation:
-    'Choose “Always” so that a walk keeps recording when the screen is locked or the app is closed. Ambleline uses your location only between Start and Stop.',
+    'Choose “Always” to keep recording while your phone is locked. Location is used only between Start and Stop.',
   requestLabel: 'Allow always',
-  grantedMessage: 'Walks keep recording in the background.',
+  grantedMessage: 'Background recording allowed',
   refusedMessage: 'Recording may stop when you leave the app. You can allow this later.',
   requestPermission: ({ location }) => location.requestBackgroundPermission(),
 };
@@ -30,28 +30,28 @@ export const PERMISSION_STEPS: readonly PermissionStep[] = [
     explanation:
       'Ambleline needs your precise location to draw a walk and measure it. Your routes are stored only on this phone.',
     requestLabel: 'Allow location',
-    grantedMessage: 'Location is allowed.',
+    grantedMessage: 'Location allowed',
     refusedMessage: 'Without location you can still keep moods and notes, but no path is drawn.',
     requestPermission: ({ location }) => location.requestForegroundPermission(),
   },
   BACKGROUND_LOCATION_STEP,
   {
     icon: 'images-outline',
-    title: 'Add photos by themselves',
+    title: 'Photos find their walk',
     explanation:
-      'Photos that you take with your usual camera during a walk join that walk. Ambleline looks at no others, and never changes your library.',
+      'Pictures from your usual camera join the walk you took them on. Your library is never changed.',
     requestLabel: 'Allow photos',
-    grantedMessage: 'Photos from a walk will be added for you.',
+    grantedMessage: 'Photos allowed',
     refusedMessage: 'Without access to all photos, you can choose them by hand when you save.',
     requestPermission: ({ photoLibrary }) => photoLibrary.requestPermission(),
   },
   {
     icon: 'mic-outline',
-    title: 'Catch a sound or a thought',
+    title: 'Catch a sound',
     explanation:
       'The microphone is used only while you record an audio clip or a video, which come with the full version.',
     requestLabel: 'Allow microphone',
-    grantedMessage: 'The microphone is allowed.',
+    grantedMessage: 'Microphone allowed',
     refusedMessage: 'Audio stays off. You can allow it when you first add a clip.',
     requestPermission: ({ audioRecorder }) => audioRecorder.requestPermission(),
   },

@@ -17,6 +17,16 @@ import { startWalkSimulation } from './walkSimulation';
 // The bottom sheet's text input calls this, and react-native-web has only the older name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
+// A browser scrolls even a clipped view to reveal a focused control, which would displace a sheet.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (!(target instanceof HTMLElement) || getComputedStyle(target).overflow !== 'hidden') return;
+    target.scrollTop = 0;
+  },
+  true,
+);
+
 declarePreviewFonts();
 restoreDeviceState();
 startWalkSimulation(previewDevice.location);
