@@ -1,6 +1,5 @@
 import {
   AudioModule,
-  getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -61,7 +60,6 @@ function observeRecording(recorder: NativeRecorder, uri: string): AudioRecording
 }
 
 export const expoAudioRecorder: AudioRecorder = {
-  getPermission: () => getRecordingPermissionsAsync().then(convertPermissionResponse),
   requestPermission: () => requestRecordingPermissionsAsync().then(convertPermissionResponse),
 
   async startRecording(maxDurationS) {

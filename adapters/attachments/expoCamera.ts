@@ -1,5 +1,4 @@
 import {
-  getCameraPermissionsAsync,
   getPendingResultAsync,
   launchCameraAsync,
   requestCameraPermissionsAsync,
@@ -17,7 +16,6 @@ function convertResult({ assets }: ImagePickerResult): CapturedFile | null {
 }
 
 export const expoCamera: Camera = {
-  getPermission: () => getCameraPermissionsAsync().then(convertPermissionResponse),
   requestPermission: () => requestCameraPermissionsAsync().then(convertPermissionResponse),
   capturePhoto: () => launchCameraAsync({ mediaTypes: 'images', quality: 0.9 }).then(convertResult),
   captureVideo: (maxDurationS) =>

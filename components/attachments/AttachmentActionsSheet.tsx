@@ -25,7 +25,7 @@ function getDeletionMessage({ kind, origin, fileUri }: Attachment): string {
   if (origin === 'autoAdded')
     return 'It leaves this walk. The original stays in your photo library.';
   if (fileUri === null) return `This ${kind} will be gone from your walk. You cannot undo this.`;
-  return 'You made this in Ambleline, so there is no other copy on your phone. You cannot undo this.';
+  return 'It was made in Ambleline, so there is no other copy on your phone.';
 }
 
 /** Offers to edit or delete a mood or a note. Media can only be deleted, so it asks that at once. */

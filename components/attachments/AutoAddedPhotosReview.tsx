@@ -1,30 +1,25 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/components/services/servicesContext';
 import { useFormatter } from '@/components/services/useFormatter';
 import { useJournalQuery } from '@/components/services/useJournalQuery';
-import { useLifecycleState } from '@/components/services/useLifecycleState';
 import { useSettings } from '@/components/services/useSettings';
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { showToast } from '@/components/ui/Toast';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
-import { useAsyncQuery } from '@/components/ui/useAsyncQuery';
 import type { PhotoAttachment } from '@/lib/attachments/attachment';
 import { deleteAttachment } from '@/lib/attachments/attachmentWrites';
-import {
-  addLibraryPhotos,
-  addPickedPhotos,
-  listLibraryPhotos,
-} from '@/lib/attachments/libraryPhotos';
+import { addPickedPhotos, listLibraryPhotos } from '@/lib/attachments/libraryPhotos';
 import { getUserMessage } from '@/lib/errors/appError';
 import { getRoute } from '@/lib/routes/routeQueries';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { LibraryPhotoStrip } from './LibraryPhotoStrip';
 import { PhotoLibraryNotice } from './PhotoLibraryNotice';
+import { useLibraryScan } from './useLibraryScan';
 
 function ScanProgress(): ReactElement {
   const { colors } = useTheme();
@@ -44,15 +39,7 @@ export function AutoAddedPhotosReview({ routeId }: { routeId: string }): ReactEl
   const { journal, photoLibrary, lifecycle } = services;
   const { autoAddPhotos } = useSettings();
   const { formatCount } = useFormatter();
-
-  // Scans again after a permission prompt, and on return from the system settings.
-  const [promptCount, setPromptCount] = useState(0);
-  const revision = promptCount * 2 + Number(useLifecycleState() === 'active');
-  const permissionQuery = useAsyncQuery(photoLibrary.getPermission, revision);
-  const scanQuery = useAsyncQuery(
-    useCallback(() => addLibraryPhotos(services, routeId), [services, routeId]),
-    revision,
-  );
+  const scan = useLibraryScan(routeId);
   const contentQuery = useJournalQuery(
     useCallback(
       async () => ({
@@ -64,18 +51,18 @@ export function AutoAddedPhotosReview({ routeId }: { routeId: string }): ReactEl
   );
   const picking = useAsyncAction(() => addPickedPhotos(services, routeId), 'attachmentWriteFailed');
 
-  if (permissionQuery.status !== 'ready' || contentQuery.status !== 'ready') return null;
-  const permission = permissionQuery.data;
+  const { permission } = scan;
+  if (permission === null || contentQuery.status !== 'ready') return null;
   const { route, photos } = contentQuery.data;
   const hasNotice = autoAddPhotos && permission !== 'granted';
-  const isScanning = autoAddPhotos && !hasNotice && scanQuery.status === 'loading';
-  const hasContent = photos.length > 0 || hasNotice || isScanning || scanQuery.status === 'error';
+  const isScanning = autoAddPhotos && !hasNotice && scan.isRunning;
+  const hasContent = photos.length > 0 || hasNotice || isScanning || scan.errorMessage !== null;
   if (!route || !hasContent) return null;
 
   async function allowAccess(): Promise<void> {
-    if (permission === 'undetermined') await photoLibrary.requestPermission();
-    else await lifecycle.openSystemSettings();
-    setPromptCount((count) => count + 1);
+    if (permission !== 'undetermined') return lifecycle.openSystemSettings();
+    await photoLibrary.requestPermission();
+    await scan.run();
   }
 
   function removePhoto(photo: PhotoAttachment): void {
@@ -104,11 +91,11 @@ export function AutoAddedPhotosReview({ routeId }: { routeId: string }): ReactEl
         </>
       )}
       {isScanning && <ScanProgress />}
-      {scanQuery.status === 'error' && (
+      {scan.errorMessage && (
         <Banner
           tone="error"
           message="Some photos could not be added. They are still in your library."
-          action={{ label: 'Try again', onPress: scanQuery.retry }}
+          action={{ label: 'Try again', onPress: () => scan.run() }}
         />
       )}
       {picking.errorMessage && <Banner tone="error" message={picking.errorMessage} />}

@@ -8,16 +8,8 @@ import { Text } from '@/components/ui/Text';
 import type { PhotoLibraryPermission } from '@/lib/attachments/photoLibrary';
 import { SPACING } from '@/lib/theme/metrics';
 
-type MissingPermission = Exclude<PhotoLibraryPermission, 'granted'>;
-
-const MESSAGES: Record<MissingPermission, string> = {
-  undetermined: 'Allow access to your photos to add the ones you took on this walk.',
-  denied: 'Ambleline has no access to your photo library. You can choose photos yourself.',
-  limited: 'Ambleline can see only the photos you selected before. You can choose others yourself.',
-};
-
 interface PhotoLibraryNoticeProps {
-  permission: MissingPermission;
+  permission: Exclude<PhotoLibraryPermission, 'granted'>;
   chooseAction: Pick<ButtonProps, 'onPress' | 'isBusy'>;
   /** Shows the system prompt, or the system settings once there is no prompt. */
   onAllowAccess(): void;
@@ -33,9 +25,11 @@ export function PhotoLibraryNotice({
       <View style={styles.explanation}>
         <IconTile icon="images-outline" />
         <View style={styles.text}>
-          <Text variant="rowTitle">Photos were not added automatically</Text>
+          <Text variant="rowTitle">
+            {permission === 'limited' ? 'Limited' : 'No'} access to your photos
+          </Text>
           <Text variant="supporting" color="onSurfaceVariant">
-            {MESSAGES[permission]}
+            Photos from this walk were not added automatically. You can choose them yourself.
           </Text>
         </View>
       </View>

@@ -71,7 +71,10 @@ function TextEntryForm({
             {...fieldProps}
             label="A few words about this mood"
             placeholder="Add a few words (optional)"
+            // Existing words may be too long to edit in one line.
+            multiline={initialDraft.text !== ''}
             returnKeyType="done"
+            submitBehavior="blurAndSubmit"
           />
         </>
       ) : (

@@ -17,7 +17,6 @@ export interface AudioRecording {
 }
 
 export interface AudioRecorder {
-  getPermission(): Promise<PermissionStatus>;
   /** Shows the system prompt only while the status is `undetermined`. */
   requestPermission(): Promise<PermissionStatus>;
   startRecording(maxDurationS: number): Promise<AudioRecording>;

@@ -9,7 +9,6 @@ export interface CapturedFile {
 
 /** The system camera. A capture resolves to null when the user cancels. */
 export interface Camera {
-  getPermission(): Promise<PermissionStatus>;
   /** Shows the system prompt only while the status is `undetermined`. */
   requestPermission(): Promise<PermissionStatus>;
   capturePhoto(): Promise<CapturedFile | null>;

@@ -5,7 +5,7 @@ import type { Settings } from '@/lib/settings/settings';
 import { startAttachmentWalk, stopWalk } from '@/test/helpers/attachmentWalk';
 import { flushPendingWork, press } from '@/test/helpers/renderApp';
 
-const NOTICE_TITLE = 'Photos were not added automatically';
+const NOTICE_TEXT = /were not added automatically/;
 const REVIEW_TITLE = '1 photo from your library';
 
 async function walkWithSystemPhoto(
@@ -32,7 +32,7 @@ describe('AutoAddedPhotosReview', () => {
     async (permission) => {
       await walkWithSystemPhoto(permission);
       await stopWalk();
-      await screen.findByText(NOTICE_TITLE);
+      await screen.findByText(NOTICE_TEXT);
       await press('Choose photos');
       expect(await screen.findByText(REVIEW_TITLE)).toBeOnTheScreen();
     },
@@ -43,7 +43,7 @@ describe('AutoAddedPhotosReview', () => {
     await stopWalk();
     await press('Allow access');
     expect(await screen.findByText(REVIEW_TITLE)).toBeOnTheScreen();
-    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+    expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
   });
 
   it('adds the photos on return from the system settings', async () => {
@@ -60,7 +60,7 @@ describe('AutoAddedPhotosReview', () => {
     await walkWithSystemPhoto('denied', { autoAddPhotos: false });
     await stopWalk();
     await flushPendingWork();
-    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+    expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
   });
 
   it('says when a photo could not be added', async () => {

@@ -1,0 +1,29 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useServices } from '@/components/services/servicesContext';
+import { useAsyncAction, type AsyncAction } from '@/components/ui/useAsyncAction';
+import { addLibraryPhotos } from '@/lib/attachments/libraryPhotos';
+import type { PhotoLibraryPermission } from '@/lib/attachments/photoLibrary';
+
+interface LibraryScan extends AsyncAction<[]> {
+  /** As of the latest scan. Null before the first. */
+  permission: PhotoLibraryPermission | null;
+}
+
+/** Runs auto-add on mount and on each return to the app, as from the system settings. */
+export function useLibraryScan(routeId: string): LibraryScan {
+  const services = useServices();
+  const [permission, setPermission] = useState<PhotoLibraryPermission | null>(null);
+  const scan = useAsyncAction(async () => {
+    setPermission(await services.photoLibrary.getPermission());
+    await addLibraryPhotos(services, routeId);
+  }, 'attachmentWriteFailed');
+
+  const runScan = useEffectEvent(() => void scan.run());
+  useEffect(() => {
+    runScan();
+    return services.lifecycle.onChange((state) => state === 'active' && runScan());
+  }, [services]);
+
+  return { ...scan, permission };
+}
