@@ -86,6 +86,7 @@ export function isLastFixTurningPoint(segment: Segment, nextFix: AccurateFix): b
   const { lastPoint, lastFix } = segment;
   if (!isMoving(segment) || lastFix.t === lastPoint.t) return false;
   const hasTurnedBack = computeDistanceM(lastPoint, nextFix) < computeDistanceM(lastPoint, lastFix);
+  // At a normal pace, storing each apparent reversal adds more noise than it recovers distance.
   return !hasMovingSpeed(nextFix) || (hasTurnedBack && !hasDefiniteSpeed(nextFix));
 }
 

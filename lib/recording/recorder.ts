@@ -224,7 +224,8 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
 
   function getLiveReadings(): LiveReadings | null {
     const session = getSession();
-    return session && computeLiveReadings(session, clock.getTimeMs());
+    if (!session) return null;
+    return computeLiveReadings(applyTier(session, settings.store.getState()), clock.getTimeMs());
   }
 
   const storedSession = await loadSession(database);

@@ -91,6 +91,16 @@ describe('the time limit', () => {
     expect(recorder.getLiveReadings()?.remainingS).toBeNull();
   });
 
+  it('is lifted by a purchase made while the route is interrupted', async () => {
+    const context = await startTestWalk(FREE_TIER);
+    context.clock.advanceTime(30 * MINUTE_MS);
+    await context.relaunchRecorder();
+
+    await context.settings.updateSettings({ fullUnlocked: true });
+
+    expect(context.recorder.getLiveReadings()?.remainingS).toBeNull();
+  });
+
   it('is not set by an unlock that is lost in mid-walk, even after a relaunch', async () => {
     const context = await startTestWalk();
 
