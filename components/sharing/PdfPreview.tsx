@@ -82,7 +82,7 @@ export function PdfPreview({ summary }: { summary: RouteSummary }): ReactElement
               source={{
                 uri: resolveMediaUri(journal, attachment.thumbnailUri ?? attachment.fileUri),
               }}
-              alt=""
+              accessibilityLabel="Photo"
               style={photos.length > PHOTOS_PER_ROW ? styles.smallPhoto : styles.photo}
             />
           ))}

@@ -3,12 +3,21 @@ import type { ReactElement } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { RouteContent } from '@/lib/routes/routeContent';
-import type { PrivacyOptions, ShareFormat } from '@/lib/sharing/privacyOptions';
+import type { PrivacyOptions } from '@/lib/sharing/privacyOptions';
+import type { LineVisibility, ShareDraft } from '@/lib/sharing/shareDraft';
+
+const HIDE_ENDS_SUBTITLES: Record<LineVisibility, string> = {
+  whole: 'About 200 m at each end',
+  trimmed: 'About 200 m at each end',
+  allHidden: 'About 200 m at each end',
+  shapeOnly: 'Too little would remain, so this shows the whole shape with no map',
+  noTrack: 'Removes locations from media',
+};
 
 interface PrivacySwitchesProps {
   /** The route before anything is removed from it. */
   content: RouteContent;
-  format: ShareFormat;
+  draft: ShareDraft;
   options: PrivacyOptions;
   isDisabled: boolean;
   onChange(options: PrivacyOptions): void;
@@ -17,7 +26,7 @@ interface PrivacySwitchesProps {
 /** Offers only the switches that would change the export. */
 export function PrivacySwitches({
   content,
-  format,
+  draft: { format, lineVisibility },
   options,
   isDisabled,
   onChange,
@@ -33,7 +42,7 @@ export function PrivacySwitches({
         <SwitchRow
           icon="eye-off-outline"
           title="Hide start and end"
-          subtitle="Keeps your door off the map"
+          subtitle={HIDE_ENDS_SUBTITLES[lineVisibility]}
           isOn={options.hidesEnds}
           isDisabled={isDisabled}
           onChange={(hidesEnds) => onChange({ ...options, hidesEnds })}

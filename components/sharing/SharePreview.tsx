@@ -1,14 +1,10 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/components/ui/theme';
-import { getMessageForCode } from '@/lib/errors/appError';
 import { describeContents } from '@/lib/sharing/draftText';
 import type { RouteSummary } from '@/lib/sharing/routeSummary';
-import { findRefusalCode } from '@/lib/sharing/shareDraft';
 import { PICTURE_MAP_SIZE } from '@/lib/sharing/summaryMap';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
@@ -39,22 +35,10 @@ interface SharePreviewProps {
   pictureRef: Ref<View>;
 }
 
-/** Shows what an export holds and says so in words, or says why there is nothing to share. */
+/** Shows what an export holds and says so in words. */
 export function SharePreview({ summary, pictureRef }: SharePreviewProps): ReactElement {
   const styles = useStyles();
   const { draft, formatter } = summary;
-  const refusalCode = findRefusalCode(draft);
-  if (refusalCode) {
-    return (
-      <Card style={styles.refusal}>
-        <EmptyState
-          icon="map-outline"
-          title="No path to share"
-          message={getMessageForCode(refusalCode)}
-        />
-      </Card>
-    );
-  }
   return (
     <View style={styles.preview}>
       {draft.format === 'png' && (
@@ -77,12 +61,11 @@ export function SharePreview({ summary, pictureRef }: SharePreviewProps): ReactE
 
 const useStyles = createThemedStyles((colors) => ({
   preview: { gap: SPACING.sm },
-  refusal: { padding: 0 },
   frame: {
     alignItems: 'center',
     padding: SPACING.lg,
     borderRadius: RADIUS.lg,
     backgroundColor: colors.surfaceActive,
   },
-  sheet: { maxWidth: 264, borderRadius: RADIUS.xs },
+  sheet: { maxWidth: 264, borderRadius: RADIUS.xs, boxShadow: `0 0 0 1px ${colors.outline}` },
 }));

@@ -16,7 +16,7 @@ const ROUTES: SyntheticRouteOptions[] = [
   { id: 'no-track', title: 'Museum corridors', pointCount: 0, moods: ['😟', '🤔', '😌'] },
   {
     id: 'long',
-    title: 'The whole length of the towpath, from the old gasworks to the sea lock with Maya',
+    title: 'The whole length of the towpath, from the old gasworks to the sea lock and beyond',
     description: LONG_NOTE,
     pointCount: 6000,
     moods: Array(5).fill(['😴', '😐', '🤔', '🙂', '😄', '🥰']).flat(),
@@ -39,7 +39,7 @@ async function openPreview(page: Page, routeId: string, format: string) {
     },
     { routeId, format },
   );
-  await page.getByRole('button', { name: /^Share \w+$/ }).waitFor();
+  await page.getByText(/^Contains the title|^No path to share/).waitFor();
 }
 
 async function toggleSwitch(page: Page, name: string) {

@@ -62,7 +62,7 @@ function countItems(draft: ShareDraft): [noun: string, count: number, totalCount
   }
 }
 
-/** `Contains the title, the date, the whole path, 3 moods and 2 of 5 notes.` */
+/** `Contains the title, 3 moods, 2 of 5 notes and the whole path.` */
 export function describeContents(draft: ShareDraft, formatter: Formatter): string {
   const items = countItems(draft)
     .filter(([, count]) => count > 0)
@@ -74,26 +74,23 @@ export function describeContents(draft: ShareDraft, formatter: Formatter): strin
   const phrases = [
     'the title',
     draft.format !== 'png' && draft.content.route.description && 'your description',
-    draft.format !== 'gpx' && 'the date and figures',
-    describeLine(draft),
+    ...(draft.format === 'gpx' ? [] : ['the date', 'the figures']),
     ...items,
+    describeLine(draft),
   ].filter((phrase) => typeof phrase === 'string');
   return `Contains ${joinPhrases(phrases)}.`;
 }
 
 export function listNotices(draft: ShareDraft, formatter: Formatter): string[] {
-  const { format, options, lineVisibility, mediaFiles, missingFileCount, omittedVideoCount } =
-    draft;
+  const { format, options, mediaFiles, missingFileCount, omittedVideoCount } = draft;
   const hasStrippedPhotos =
     format === 'package' &&
     options.hidesEnds &&
     mediaFiles.some(({ attachment }) => attachment.kind === 'photo');
   return [
-    lineVisibility === 'shapeOnly' &&
-      'Hiding the start and end would remove most of this walk, so it shows the whole shape with no map.',
-    hasStrippedPhotos && 'Photos lose their location and camera details.',
     omittedVideoCount > 0 &&
       `Leaves out ${formatter.formatCount(omittedVideoCount, 'video')}, because a video can hold its location.`,
+    hasStrippedPhotos && 'Photos lose their location and camera details.',
     missingFileCount > 0 &&
       `Leaves out ${formatter.formatCount(missingFileCount, 'file')} no longer on your phone.`,
   ].filter((notice) => notice !== false);

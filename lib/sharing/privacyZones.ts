@@ -19,7 +19,10 @@ export interface PrivacyZone {
 
 /** Maps eight hexadecimal digits to [0, 1). */
 function convertToFraction(hexDigits: string): number {
-  return parseInt(hexDigits, 16) / 2 ** 32;
+  const value = parseInt(hexDigits, 16);
+  // A zone with a NaN centre would hide nothing, and say nothing.
+  if (Number.isNaN(value)) throw new Error('Invalid privacySeed: expected a UUID');
+  return value / 2 ** 32;
 }
 
 /**

@@ -154,6 +154,15 @@ describe('ShareScreen', () => {
     expect(screen.getByRole('button', { name: 'Share GPX' })).toBeDisabled();
   });
 
+  it('says that a walk with no track has no GPX file', async () => {
+    await insertSyntheticRoute(device.journal, { id: 'walk', pointCount: 0 });
+
+    await renderApp(device, { path: '/route/walk/share?format=gpx' });
+
+    expect(await screen.findByText('No path to share')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Share GPX' })).not.toBeOnTheScreen();
+  });
+
   it('shows progress while a slow file is prepared', async () => {
     const finishPrinting = suspendPrinting();
     await renderPreview(/^PDF summary/);

@@ -25,6 +25,10 @@ describe('createPrivacyZone', () => {
 
     expect(computeDistanceM(centre, other)).toBeGreaterThan(50);
   });
+
+  it('refuses a seed that is not a UUID', () => {
+    expect(() => createPrivacyZone(HOME, 'seed')).toThrow('Invalid privacySeed');
+  });
 });
 
 describe('hideRouteEnds', () => {
