@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -15,7 +15,7 @@ const PICTURE_SIZE = 42;
 const MAX_SHOWN_COUNT = 99;
 
 /** Shows the first of `members`, with their count when there are several. */
-export function AttachmentMarker({
+export const AttachmentMarker = memo(function AttachmentMarker({
   members,
 }: {
   members: MarkerCluster<Attachment>;
@@ -42,7 +42,7 @@ export function AttachmentMarker({
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   // Android clips a marker to its bounds, so they include the count and the shadow.

@@ -45,7 +45,6 @@ export function MediaThumbnail({
     <View aria-hidden style={[styles.frame, style]}>
       <Image
         testID="media-thumbnail"
-        alt=""
         source={{ uri: resolveMediaUri(journal, path) }}
         recyclingKey={attachment.id}
         // A disk cache would keep a copy of the picture after the user has deleted it.

@@ -11,7 +11,7 @@ import type { Size } from '@/lib/map/camera';
 import type { Route } from '@/lib/routes/route';
 import { SPACING } from '@/lib/theme/metrics';
 
-import { getViewerCaption } from './attachmentText';
+import { getAttachmentLabel, getViewerCaption } from './attachmentText';
 import { Pager } from './Pager';
 import { useFileStatus } from './useFileStatus';
 import { ViewerFrame } from './ViewerFrame';
@@ -21,7 +21,13 @@ import { ViewerMessage } from './ViewerMessage';
 const MOUNTED_PAGE_COUNT = 3;
 const MAX_ZOOM_SCALE = 4;
 
-function PhotoPage({ photo, pageSize }: { photo: PhotoAttachment; pageSize: Size }): ReactElement {
+interface PhotoPageProps {
+  photo: PhotoAttachment;
+  label: string;
+  pageSize: Size;
+}
+
+function PhotoPage({ photo, label, pageSize }: PhotoPageProps): ReactElement {
   const { journal } = useServices();
   const fileStatus = useFileStatus(photo.fileUri);
   const [hasFailed, setHasFailed] = useState(false);
@@ -33,7 +39,8 @@ function PhotoPage({ photo, pageSize }: { photo: PhotoAttachment; pageSize: Size
   return (
     <Image
       testID="viewer-photo"
-      alt=""
+      accessible
+      accessibilityLabel={label}
       source={{ uri: resolveMediaUri(journal, photo.fileUri) }}
       placeholder={photo.thumbnailUri && { uri: resolveMediaUri(journal, photo.thumbnailUri) }}
       contentFit="contain"
@@ -56,13 +63,20 @@ interface PhotoViewerProps {
 }
 
 export function PhotoViewer({ route, photos, initialIndex }: PhotoViewerProps): ReactElement {
+  const { title, utcOffsetMinutes } = route;
   const formatter = useFormatter();
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
-  const [pageSize, setPageSize] = useState<Size | null>(null);
+  const [pageSize, setPageSize] = useState<Size>({ width: 0, height: 0 });
   const renderPage = useCallback(
-    (photo: PhotoAttachment) => <PhotoPage photo={photo} pageSize={pageSize!} />,
-    [pageSize],
+    (photo: PhotoAttachment) => (
+      <PhotoPage
+        photo={photo}
+        label={getAttachmentLabel(photo, utcOffsetMinutes, formatter)}
+        pageSize={pageSize}
+      />
+    ),
+    [utcOffsetMinutes, formatter, pageSize],
   );
 
   function showPhoto(newIndex: number): void {
@@ -72,8 +86,8 @@ export function PhotoViewer({ route, photos, initialIndex }: PhotoViewerProps): 
 
   return (
     <ViewerFrame
-      title={route.title}
-      caption={getViewerCaption(photos[index]!, route.utcOffsetMinutes, formatter)}
+      title={title}
+      caption={getViewerCaption(photos[index]!, utcOffsetMinutes, formatter)}
       footer={<Pager isOverlay index={index} count={photos.length} onSelect={showPhoto} />}
     >
       <View
@@ -83,7 +97,7 @@ export function PhotoViewer({ route, photos, initialIndex }: PhotoViewerProps): 
         testID="photo-gallery"
         style={styles.gallery}
       >
-        {pageSize && (
+        {pageSize.width > 0 && (
           <Gallery
             ref={galleryRef}
             data={photos}

@@ -71,6 +71,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     padding: SPACING.sm,
     borderRadius: RADIUS.lg,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },

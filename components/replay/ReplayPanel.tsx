@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Scrubber } from '@/components/media/Scrubber';
-import { WalkChart } from '@/components/report/WalkChart';
+import { AXIS_LABELS_HEIGHT, WalkChart } from '@/components/report/WalkChart';
 import { IconButton } from '@/components/ui/IconButton';
 import { MapPanel } from '@/components/ui/MapPanel';
 import { Text } from '@/components/ui/Text';
@@ -19,7 +19,6 @@ const BUTTONS = {
   finished: { icon: 'refresh', label: 'Replay again' },
 } as const;
 
-const AXIS_LABELS_HEIGHT = 21;
 const THUMB_SIZE = 14;
 
 interface ReplayPanelProps {
@@ -72,7 +71,6 @@ export function ReplayPanel({
         onStep={replay.step}
       >
         <WalkChart data={chart} utcOffsetMinutes={utcOffsetMinutes} />
-        <View style={[styles.unplayed, { left: `${fraction * 100}%` }]} />
         <View style={[styles.playhead, { left: `${fraction * 100}%` }]}>
           <View style={[styles.thumb, status === 'dragging' && styles.draggedThumb]} />
         </View>
@@ -85,14 +83,6 @@ const useStyles = createThemedStyles((colors) => ({
   panel: { gap: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
-  unplayed: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: AXIS_LABELS_HEIGHT,
-    backgroundColor: colors.surface,
-    opacity: 0.5,
-  },
   playhead: {
     position: 'absolute',
     top: 0,

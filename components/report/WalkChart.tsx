@@ -15,6 +15,7 @@ import {
 } from '@/lib/report/chartLayout';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
+export const AXIS_LABELS_HEIGHT = 24;
 /** The width that each label under the axis may take. */
 const AXIS_LABEL_WIDTH = 64;
 
@@ -124,6 +125,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   speedLabel: { position: 'absolute', left: 0, paddingTop: SPACING.xxs },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: SPACING.xs },
+  axis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'flex-end',
+    height: AXIS_LABELS_HEIGHT,
+  },
   pauseLabel: { position: 'absolute', width: AXIS_LABEL_WIDTH },
 }));

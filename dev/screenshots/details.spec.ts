@@ -135,7 +135,7 @@ test('Replay', async ({ page }) => {
 
   const axis = (await page.getByRole('slider').boundingBox())!;
   const moveTo = (fraction: number) =>
-    page.mouse.move(axis.x + axis.width * fraction, axis.y + axis.height / 2, { steps: 5 });
+    page.mouse.move(axis.x + axis.width * fraction, axis.y + axis.height / 2, { steps: 20 });
   await moveTo(0.1);
   await page.mouse.down();
   await moveTo(0.33);
@@ -144,7 +144,7 @@ test('Replay', async ({ page }) => {
   await page.mouse.up();
   await takeScreenshot(page, 'replay-paused');
   await page.mouse.down();
-  await moveTo(1.02);
+  await moveTo(1.06);
   await page.mouse.up();
   await takeScreenshot(page, 'replay-finished');
 

@@ -76,7 +76,7 @@ export function advanceReplay(
     if (timeMs + availableMs * rate < nextStopMs) {
       return { ...state, timeMs: timeMs + availableMs * rate, passedCount, remainingHoldMs: 0 };
     }
-    if (passedCount === attachmentTimesMs.length) {
+    if (passedCount >= attachmentTimesMs.length) {
       return { status: 'finished', timeMs: span.endMs, passedCount, remainingHoldMs: 0 };
     }
     const travelMs = nextStopMs > timeMs ? (nextStopMs - timeMs) / rate : 0;

@@ -60,6 +60,11 @@ describe('advanceReplay', () => {
     expect(playFromStart(createSchedule([0], 0), 2000).status).toBe('finished');
   });
 
+  it('finishes when a passed attachment has been deleted from the schedule', () => {
+    const state = playFromStart(createSchedule([2]), 3000);
+    expect(advanceReplay(createSchedule([]), state, 30_000).status).toBe('finished');
+  });
+
   it('does not move while paused', () => {
     const schedule = createSchedule([]);
     expect(advanceReplay(schedule, getInitialReplayState(schedule, 'paused'), 1000).timeMs).toBe(0);
