@@ -1,3 +1,4 @@
+import { OfflineManager } from '@maplibre/maplibre-react-native';
 import Constants from 'expo-constants';
 
 import type { BillingService } from '@/lib/billing/billingService';
@@ -53,6 +54,7 @@ function createDeviceServices(billingService: BillingService): DeviceServices {
     audioRecorder: expoAudioRecorder,
     audioPlayer: expoAudioPlayer,
     mapSnapshot: mapLibreSnapshot,
+    clearMapCache: () => OfflineManager.clearAmbientCache(),
     shareDialog: expoShareDialog,
     pdfPrinter: createExpoPdfPrinter(expoFileStorage),
     viewCapture: createViewShotCapture(expoFileStorage),

@@ -19,7 +19,8 @@ function ScreenStack(): ReactElement {
     <ThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <Stack screenOptions={{ headerShown: false, animation }}>
+      {/* On iOS 26 a back swipe from anywhere would compete with maps, photos and Replay. */}
+      <Stack screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}>
         <Stack.Protected guard={onboardingCompleted}>
           <Stack.Screen name="index" />
         </Stack.Protected>

@@ -10,7 +10,7 @@ import { deleteAllSavedRoutes } from '@/lib/routes/routeDeletion';
 import { countSavedRoutes } from '@/lib/routes/routeQueries';
 
 export function DeleteAllRow(): ReactElement {
-  const { journal } = useServices();
+  const { journal, clearMapCache } = useServices();
   const formatter = useFormatter();
   const [isConfirming, setIsConfirming] = useState(false);
   const query = useJournalQuery(useCallback(() => countSavedRoutes(journal.database), [journal]));
@@ -18,6 +18,7 @@ export function DeleteAllRow(): ReactElement {
 
   async function confirmDeletion(): Promise<void> {
     await deleteAllSavedRoutes(journal);
+    await clearMapCache();
     showToast('All routes deleted');
   }
 

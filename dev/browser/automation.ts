@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Dimensions } from 'react-native';
 
 import { loadDemoJournal } from '@/dev/demo/demoJournal';
 import { createSyntheticRoute, type SyntheticRouteOptions } from '@/dev/fakes/syntheticRoute';
@@ -11,6 +12,11 @@ import { previewDevice, setAllPermissions } from './previewDevice';
 import { usePreviewState } from './previewState';
 import { sendWatchCommand } from './previewWatch';
 import { simulateWalk } from './walkSimulation';
+
+/** Reaches the layouts that read `fontScale` and mount from now on. It does not scale text. */
+function setFontScale(fontScale: number): void {
+  Dimensions.get('window').fontScale = fontScale;
+}
 
 /** Gives end-to-end tests and screenshots the simulated phone, as `window.ambleline`. */
 export function exposeAutomation(services: AppServices): void {
@@ -28,6 +34,7 @@ export function exposeAutomation(services: AppServices): void {
     setAllPermissions,
     sendWatchCommand,
     insertRoutes,
+    setFontScale,
     insertSyntheticRoutes: (options: SyntheticRouteOptions[]) =>
       insertRoutes(options.map(createSyntheticRoute)),
     loadDemoJournal: () => loadDemoJournal(services),

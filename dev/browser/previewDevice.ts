@@ -35,6 +35,8 @@ export const previewDevice = {
   fileStorage: browserFileStorage,
   audioPlayer: browserAudioPlayer,
   mapSnapshot: browserMapSnapshot,
+  // The preview's tiles are files of its bundle, so it caches none.
+  clearMapCache: async () => {},
   shareDialog: createBrowserShareDialog(browserFileStorage),
   pdfPrinter: createBrowserPdfPrinter(browserFileStorage),
   viewCapture: createBrowserViewCapture(browserFileStorage),

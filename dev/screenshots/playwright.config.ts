@@ -7,12 +7,14 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
 ];
 
+const schemeProjects = VIEWPORTS.flatMap((viewport) =>
+  (['light', 'dark'] as const).map((colorScheme) => ({
+    name: `${colorScheme}-${viewport.width}`,
+    use: { viewport, colorScheme },
+  })),
+);
+
 export default defineConfig(previewConfig, {
   timeout: 360_000,
-  projects: VIEWPORTS.flatMap((viewport) =>
-    (['light', 'dark'] as const).map((colorScheme) => ({
-      name: `${colorScheme}-${viewport.width}`,
-      use: { viewport, colorScheme },
-    })),
-  ),
+  projects: [...schemeProjects, { name: 'large-text', metadata: { fontScale: 2 } }],
 });

@@ -4,10 +4,16 @@ import path from 'node:path';
 import { PROJECT_DIRECTORY } from '@/test/helpers/playwrightConfig';
 import { waitUntilSettled } from '@/test/helpers/preview';
 
-/** Writes `output/screenshots/<scheme>-<width>/<name>.png`. */
+import { applyFontScale } from './largeText';
+
+/** Writes `output/screenshots/<project>/<name>.png`. */
 export async function takeScreenshot(page: Page, name: string) {
+  const { name: projectName, metadata } = test.info().project;
   await waitUntilSettled(page);
-  const projectName = test.info().project.name;
+  if (metadata.fontScale) {
+    await applyFontScale(page, metadata.fontScale);
+    await waitUntilSettled(page);
+  }
   await page.screenshot({
     path: path.join(PROJECT_DIRECTORY, 'output/screenshots', projectName, `${name}.png`),
   });

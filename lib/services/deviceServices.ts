@@ -40,6 +40,8 @@ export interface DeviceServices {
   audioRecorder: AudioRecorder;
   audioPlayer: AudioPlayer;
   mapSnapshot: MapSnapshotService;
+  /** Deletes the cached street tiles, which show where the user has walked. */
+  clearMapCache(): Promise<void>;
   shareDialog: ShareDialog;
   pdfPrinter: PdfPrinter;
   viewCapture: ViewCapture;

@@ -47,6 +47,8 @@ export async function openApp(
   await page.goto('/');
   await waitForLaunch(page);
   await page.evaluate(() => ambleline.previewState.setState({ simulationSpeed: 0 }));
+  const { fontScale = 1 } = baseTest.info().project.metadata;
+  await page.evaluate((scale) => ambleline.setFontScale(scale), fontScale);
   if (isFreshInstall) return;
 
   await page.evaluate(

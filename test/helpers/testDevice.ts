@@ -48,6 +48,7 @@ export async function createTestDevice(initialSettings: Partial<Settings> = {}) 
     audioRecorder: createFakeAudioRecorder(fileStorage, clock),
     audioPlayer: createFakeAudioPlayer(),
     mapSnapshot: createFakeMapSnapshot(),
+    clearMapCache: jest.fn(async () => {}),
     shareDialog: createFakeShareDialog(),
     pdfPrinter: createFakePdfPrinter(fileStorage),
     viewCapture: createFakeViewCapture(fileStorage),

@@ -71,6 +71,15 @@ describe('Settings', () => {
     expect(await screen.findByText('No routes yet')).toBeOnTheScreen();
   });
 
+  it('clears the map cache with all routes', async () => {
+    const { clearMapCache } = await renderSettings();
+
+    await press('Delete all routes');
+    await press('Delete 1 route');
+
+    expect(clearMapCache).toHaveBeenCalledTimes(1);
+  });
+
   it('shows the licence of a dependency', async () => {
     await renderSettings();
 
