@@ -8,19 +8,22 @@ import { MOODS, type MoodEmoji } from '@/lib/attachments/moods';
 import { MIN_TOUCH_TARGET, RADIUS, SHEET_GUTTER, SPACING } from '@/lib/theme/metrics';
 
 const GAP = 6;
-/** Fits "Thoughtful", the longest name, at the default text size. */
-const MIN_TILE_WIDTH = 62;
+/** These fit "Thoughtful", the longest name, at the default text size. */
+const MIN_NARROW_TILE_WIDTH = 62;
+const MIN_WIDE_TILE_WIDTH = 132;
 
 interface MoodGridProps {
   selectedEmoji: MoodEmoji | null;
   onSelect(emoji: MoodEmoji): void;
 }
 
-/** Five tiles a row, or two wide ones where a small phone or large text would cut a name. */
+/** Five tiles a row, or fewer and wider ones where a small phone or large text would cut a name. */
 export function MoodGrid({ selectedEmoji, onSelect }: MoodGridProps): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const hasFiveColumns = (width - 2 * SHEET_GUTTER - 4 * GAP) / 5 >= MIN_TILE_WIDTH * fontScale;
+  const hasFiveColumns =
+    (width - 2 * SHEET_GUTTER - 4 * GAP) / 5 >= MIN_NARROW_TILE_WIDTH * fontScale;
+  const wideTileStyle = [styles.wideTile, { minWidth: MIN_WIDE_TILE_WIDTH * fontScale }];
 
   return (
     <View role="radiogroup" aria-label="Mood" style={styles.grid}>
@@ -35,7 +38,7 @@ export function MoodGrid({ selectedEmoji, onSelect }: MoodGridProps): ReactEleme
             onPress={() => onSelect(emoji)}
             style={({ pressed }) => [
               styles.tile,
-              hasFiveColumns ? styles.narrowTile : styles.wideTile,
+              hasFiveColumns ? styles.narrowTile : wideTileStyle,
               pressed && styles.pressed,
               isSelected && styles.selected,
             ]}

@@ -25,9 +25,7 @@ export function PhotoLibraryNotice({
       <View style={styles.explanation}>
         <IconTile icon="images-outline" />
         <View style={styles.text}>
-          <Text variant="rowTitle">
-            {permission === 'limited' ? 'Limited' : 'No'} access to your photos
-          </Text>
+          <Text variant="rowTitle">{permission === 'limited' ? 'Limited' : 'No'} photo access</Text>
           <Text variant="supporting" color="onSurfaceVariant">
             Photos from this walk were not added automatically. You can choose them yourself.
           </Text>
