@@ -66,6 +66,7 @@ export function SaveRouteForm({ details, hasReachedTimeLimit }: SaveRouteFormPro
         )}
         <RoutePreview {...details} />
         <RouteStatistics route={route} />
+        <AutoAddedPhotosReview routeId={route.id} />
         <RouteTextFields form={form} />
         <Button
           label="Add a closing mood or note"
@@ -73,7 +74,6 @@ export function SaveRouteForm({ details, hasReachedTimeLimit }: SaveRouteFormPro
           variant="secondary"
           onPress={() => setOpenSheet('add')}
         />
-        <AutoAddedPhotosReview routeId={route.id} />
       </ScreenContent>
       <ScreenFooter>
         {saving.errorMessage && <Banner tone="error" message={saving.errorMessage} />}

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { RouteThumbnail } from '@/components/map/RouteThumbnail';
 import { FakeMapView } from '@/dev/fakes/FakeMapView';
+import type { AppServices } from '@/lib/services/appServices';
 import { setLifecycleState, startWalkOnScreen } from '@/test/helpers/recordingScreens';
 import { flushPendingWork, press } from '@/test/helpers/renderApp';
 import { createTestDevice, type TestDevice } from '@/test/helpers/testDevice';
@@ -12,13 +13,18 @@ jest.mock('@/dev/fakes/FakeMapView', () => ({ FakeMapView: jest.fn(() => null) }
 jest.mock('@/components/map/RouteThumbnail', () => ({ RouteThumbnail: jest.fn(() => null) }));
 
 /** Lets six seconds show on the timer, which is long enough to include a checkpoint. */
-async function countRendersDuringTicks(device: TestDevice, component: unknown) {
+async function countRendersDuringTicks(
+  device: TestDevice,
+  { recorder }: AppServices,
+  component: unknown,
+) {
   const { calls } = (component as jest.Mock).mock;
   await flushPendingWork();
   const initialRenderCount = calls.length;
   expect(initialRenderCount).toBeGreaterThan(0);
   for (let elapsedS = 1; elapsedS <= 6; elapsedS++) {
     device.clock.advanceTime(1000);
+    await act(recorder.checkTime);
     await screen.findByText(`0:0${elapsedS}`);
   }
   return calls.length - initialRenderCount;
@@ -27,19 +33,19 @@ async function countRendersDuringTicks(device: TestDevice, component: unknown) {
 describe('a timer tick', () => {
   it('does not render the map of Recording', async () => {
     const device = await createTestDevice();
-    await startWalkOnScreen(device);
+    const { services } = await startWalkOnScreen(device);
 
-    expect(await countRendersDuringTicks(device, FakeMapView)).toBe(0);
+    expect(await countRendersDuringTicks(device, services, FakeMapView)).toBe(0);
   });
 
   it('does not render the list of Routes', async () => {
     const device = await createTestDevice();
     await insertSyntheticRoute(device.journal, { id: 'a' });
     await insertSyntheticRoute(device.journal, { id: 'b' });
-    await startWalkOnScreen(device);
+    const { services } = await startWalkOnScreen(device);
     await press('Back to Routes');
 
-    expect(await countRendersDuringTicks(device, RouteThumbnail)).toBe(0);
+    expect(await countRendersDuringTicks(device, services, RouteThumbnail)).toBe(0);
   });
 });
 
