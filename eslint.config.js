@@ -2,7 +2,12 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const TEST_FILES = ['**/__tests__/**', 'test/**', 'dev/screenshots/**'];
+const TEST_FILES = [
+  '**/__tests__/**',
+  'test/**',
+  'dev/screenshots/**',
+  'dev/benchmarks/screens/**',
+];
 
 const DEVICE_PACKAGES = [
   '@maplibre/maplibre-react-native',

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { previewConfig } from '../../test/helpers/playwrightConfig';
+import { createPreviewConfig } from '../../test/helpers/playwrightConfig';
 
 const VIEWPORTS = [
   { width: 390, height: 844 },
@@ -14,7 +14,7 @@ const schemeProjects = VIEWPORTS.flatMap((viewport) =>
   })),
 );
 
-export default defineConfig(previewConfig, {
+export default defineConfig(createPreviewConfig(), {
   timeout: 360_000,
   projects: [...schemeProjects, { name: 'large-text', metadata: { fontScale: 2 } }],
 });

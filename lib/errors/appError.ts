@@ -38,6 +38,7 @@ const USER_MESSAGES = {
   restoreFailed: 'Could not restore this backup. Nothing has changed. Please try again.',
 
   gpxTooLarge: 'This file is larger than 20 MB, the most that Ambleline imports.',
+  gpxEmpty: 'This file is empty. Try exporting it again.',
   gpxMalformed: 'This is not a GPX file, or it is damaged. Try exporting it again.',
   gpxWithoutTrack: 'This file has no track. It holds only places or a planned route.',
   gpxWithoutTimes:

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
 
-import { previewConfig } from '../helpers/playwrightConfig';
+import { createPreviewConfig } from '../helpers/playwrightConfig';
 
-export default defineConfig(previewConfig);
+export default defineConfig(createPreviewConfig());

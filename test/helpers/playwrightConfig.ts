@@ -4,8 +4,6 @@ import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
-const PORT = process.env.PREVIEW_PORT ?? '8081';
-
 function findChromium() {
   const executablePath = (process.env.PATH ?? '')
     .split(path.delimiter)
@@ -19,31 +17,37 @@ function findChromium() {
 }
 
 /** Drives the preview that `npm run dev` serves, and starts it unless it is already running. */
-export const previewConfig = {
-  timeout: 180_000,
-  expect: { timeout: 30_000 },
-  workers: 1,
-  reporter: 'list',
-  outputDir: path.join(PROJECT_DIRECTORY, 'output/playwright'),
-  preserveOutput: 'failures-only',
-  use: {
-    baseURL: `http://localhost:${PORT}`,
-    viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
-    timezoneId: 'Europe/London',
-    actionTimeout: 30_000,
-    screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      args: ['--enable-unsafe-swiftshader', '--disable-background-networking'],
-    },
-  },
-  webServer: {
-    command: `npm start --workspace dev/browser -- --port ${PORT}`,
-    cwd: PROJECT_DIRECTORY,
-    url: `http://localhost:${PORT}`,
-    env: { BROWSER: 'none', CI: 'true' },
-    reuseExistingServer: true,
+export function createPreviewConfig({
+  port = process.env.PREVIEW_PORT ?? '8081',
+  serverFlags = '',
+  browserFlags = [],
+} = {}): PlaywrightTestConfig {
+  return {
     timeout: 180_000,
-  },
-} satisfies PlaywrightTestConfig;
+    expect: { timeout: 30_000 },
+    workers: 1,
+    reporter: 'list',
+    outputDir: path.join(PROJECT_DIRECTORY, 'output/playwright'),
+    preserveOutput: 'failures-only',
+    use: {
+      baseURL: `http://localhost:${port}`,
+      viewport: { width: 390, height: 844 },
+      locale: 'en-GB',
+      timezoneId: 'Europe/London',
+      actionTimeout: 30_000,
+      screenshot: 'only-on-failure',
+      launchOptions: {
+        executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+        args: ['--enable-unsafe-swiftshader', '--disable-background-networking', ...browserFlags],
+      },
+    },
+    webServer: {
+      command: `npm start --workspace dev/browser -- --port ${port} ${serverFlags}`,
+      cwd: PROJECT_DIRECTORY,
+      url: `http://localhost:${port}`,
+      env: { BROWSER: 'none', CI: 'true' },
+      reuseExistingServer: true,
+      timeout: 180_000,
+    },
+  };
+}
