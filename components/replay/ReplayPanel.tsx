@@ -45,6 +45,7 @@ export function ReplayPanel({
   const { status, timeMs } = replay.state;
   const { startMs, endMs } = chart.span;
   const fraction = endMs > startMs ? (timeMs - startMs) / (endMs - startMs) : 0;
+  const playheadPosition = { left: `${fraction * 100}%` } as const;
 
   return (
     <MapPanel style={styles.panel}>
@@ -70,10 +71,11 @@ export function ReplayPanel({
         onRelease={(newFraction) => replay.seekToFraction(newFraction, 'paused')}
         onStep={replay.step}
       >
+        <View style={[styles.playhead, playheadPosition]} />
         <WalkChart data={chart} utcOffsetMinutes={utcOffsetMinutes} />
-        <View style={[styles.playhead, { left: `${fraction * 100}%` }]}>
-          <View style={[styles.thumb, status === 'dragging' && styles.draggedThumb]} />
-        </View>
+        <View
+          style={[styles.thumb, playheadPosition, status === 'dragging' && styles.draggedThumb]}
+        />
       </Scrubber>
     </MapPanel>
   );
@@ -89,14 +91,14 @@ const useStyles = createThemedStyles((colors) => ({
     bottom: AXIS_LABELS_HEIGHT,
     width: 2,
     marginLeft: -1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
     backgroundColor: colors.primary,
   },
   thumb: {
+    position: 'absolute',
+    bottom: AXIS_LABELS_HEIGHT,
     width: THUMB_SIZE,
     height: THUMB_SIZE,
-    marginBottom: -THUMB_SIZE / 2,
+    margin: -THUMB_SIZE / 2,
     borderRadius: RADIUS.pill,
     borderWidth: 2,
     borderColor: colors.surface,

@@ -23,6 +23,7 @@ function ChartLabel(props: TextProps): ReactElement {
   return <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={1.15} {...props} />;
 }
 
+/** The fills are translucent, so that Replay's playhead shows from behind them. */
 function ChartShapes({ layout, width }: { layout: ChartLayout; width: number }): ReactElement {
   const { colors } = useTheme();
   const { height, pauseBands, speedAreaPath, moodLinePath, moodPoints, moodMarkers } = layout;
@@ -32,10 +33,22 @@ function ChartShapes({ layout, width }: { layout: ChartLayout; width: number }):
   return (
     <Svg width={width} height={height}>
       {pauseBands.map((band, index) => (
-        <Rect key={index} {...band} height={height} rx={4} fill={colors.surfaceVariant} />
+        <Rect
+          key={index}
+          {...band}
+          height={height}
+          rx={4}
+          fill={colors.onSurfaceSubtle}
+          fillOpacity={0.1}
+        />
       ))}
       {speedAreaPath !== '' && (
-        <Path d={speedAreaPath} fill={colors.outlineVariant} stroke={colors.onSurfaceSubtle} />
+        <Path
+          d={speedAreaPath}
+          fill={colors.onSurfaceSubtle}
+          fillOpacity={0.22}
+          stroke={colors.onSurfaceSubtle}
+        />
       )}
       <Line x2={width} y1={axisY} y2={axisY} stroke={colors.onSurfaceSubtle} />
       {moodPoints.length > 1 && (

@@ -44,7 +44,7 @@ export function MapTab({ route, attachments, track, onShowTimeline }: MapTabProp
             icon="navigate-outline"
             tone="neutral"
             title="No path recorded"
-            message="There was no GPS signal on this walk. Anything you added is in the Timeline."
+            message="GPS was off or had no signal. Anything you added is in the Timeline."
             action={{ label: 'Open Timeline', variant: 'secondary', onPress: onShowTimeline }}
           />
         </ScreenContent>
