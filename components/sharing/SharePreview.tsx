@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/components/ui/theme';
@@ -13,6 +13,9 @@ import { PDF_PREVIEW_WIDTH, PdfPreview } from './PdfPreview';
 import { PictureCard } from './PictureCard';
 import { ScaledView } from './ScaledView';
 
+/** Of the window's height. It keeps the privacy switches from lying unseen below the preview. */
+const MAX_SHEET_WIDTH_FRACTION = 0.31;
+
 interface PreviewFrameProps {
   label: string;
   contentWidth: number;
@@ -21,9 +24,10 @@ interface PreviewFrameProps {
 
 function PreviewFrame({ label, contentWidth, children }: PreviewFrameProps): ReactElement {
   const styles = useStyles();
+  const maxWidth = useWindowDimensions().height * MAX_SHEET_WIDTH_FRACTION;
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>
-      <ScaledView contentWidth={contentWidth} style={styles.sheet}>
+      <ScaledView contentWidth={contentWidth} style={[styles.sheet, { maxWidth }]}>
         {children}
       </ScaledView>
     </View>
@@ -67,5 +71,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.lg,
     backgroundColor: colors.surfaceActive,
   },
-  sheet: { maxWidth: 264, borderRadius: RADIUS.xs, boxShadow: `0 0 0 1px ${colors.outline}` },
+  sheet: { borderRadius: RADIUS.xs, boxShadow: `0 0 0 1px ${colors.outline}` },
 }));

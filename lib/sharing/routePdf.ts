@@ -1,9 +1,9 @@
 import { fromByteArray } from 'base64-js';
 
-import { createCheckpoint } from '@/lib/archive/checkpoint';
 import type { JpegOptions } from '@/lib/attachments/imageProcessor';
 import type { MediaServices } from '@/lib/attachments/mediaAttachments';
 import { joinUri } from '@/lib/device/fileStorage';
+import { createTimeSlicer } from '@/lib/device/timeSlicer';
 
 import type { ExportControls } from './exportFile';
 import { writePdfFile } from './pdfDocument';
@@ -40,7 +40,7 @@ export async function writeRoutePdf(
   summary: RouteSummary,
   { signal, onProgress }: ExportControls = {},
 ): Promise<SharedFile> {
-  const passCheckpoint = createCheckpoint(signal);
+  const slicer = createTimeSlicer(signal);
   const files = selectPdfPhotos(summary.draft);
   const photos: PdfPhoto[] = [];
   for (const [index, file] of files.entries()) {
@@ -48,7 +48,7 @@ export async function writeRoutePdf(
     if (photo) photos.push(photo);
     // Printing counts as one more step.
     onProgress?.((index + 1) / (files.length + 1));
-    await passCheckpoint();
+    await slicer.yieldWhenDue();
   }
   return writePdfFile(services, buildRoutePdfDocument(summary, photos));
 }

@@ -1,16 +1,11 @@
 import { hasPosition, type Attachment } from '@/lib/attachments/attachment';
-import { yieldToEventLoop } from '@/lib/device/eventLoop';
+import { createTimeSlicer, type TimeSlicer } from '@/lib/device/timeSlicer';
+import { computeProfileInBatches, sampleTrack } from '@/lib/gpxImport/batchedTotals';
 import type { RouteContent } from '@/lib/routes/routeContent';
-import {
-  computeCumulativeDistancesM,
-  computeRouteTotals,
-  type TrackProfile,
-} from '@/lib/routes/routeTotals';
-import { computeSmoothedSpeedsMps } from '@/lib/track/speed';
+import { computeRouteTotals } from '@/lib/routes/routeTotals';
 import type { PauseInterval, TrackPoint } from '@/lib/track/trackPoint';
 
 import { createPrivacyZone, intersectsZone, type PrivacyZone } from './privacyZones';
-import { POINTS_PER_COMPUTATION } from './slices';
 
 /** Returns the route without its notes, the notes of its moods and its description. */
 export function removeNotes(content: RouteContent): RouteContent {
@@ -27,30 +22,25 @@ export function removeNotes(content: RouteContent): RouteContent {
 async function removePointsInZones(
   points: readonly TrackPoint[],
   zones: readonly PrivacyZone[],
+  slicer: TimeSlicer,
 ): Promise<TrackPoint[]> {
   const remainingPoints: TrackPoint[] = [];
   let segmentIndex = -1;
-  for (const [index, point] of points.entries()) {
-    if ((index + 1) % POINTS_PER_COMPUTATION === 0) await yieldToEventLoop();
-    const previous = points[index - 1];
-    const continuesSegment =
-      previous?.segmentIndex === point.segmentIndex &&
-      !zones.some((zone) => intersectsZone(zone, previous, point));
-    if (!continuesSegment) {
-      if (zones.some((zone) => intersectsZone(zone, point))) continue;
-      segmentIndex++;
+  await slicer.runInBatches(points.length, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) {
+      const point = points[index]!;
+      const previous = points[index - 1];
+      const continuesSegment =
+        previous?.segmentIndex === point.segmentIndex &&
+        !zones.some((zone) => intersectsZone(zone, previous, point));
+      if (!continuesSegment) {
+        if (zones.some((zone) => intersectsZone(zone, point))) continue;
+        segmentIndex++;
+      }
+      remainingPoints.push({ ...point, segmentIndex });
     }
-    remainingPoints.push({ ...point, segmentIndex });
-  }
+  });
   return remainingPoints;
-}
-
-async function computeProfileInSteps(points: readonly TrackPoint[]): Promise<TrackProfile> {
-  const distancesM = computeCumulativeDistancesM(points);
-  await yieldToEventLoop();
-  const speedsMps = computeSmoothedSpeedsMps(points);
-  await yieldToEventLoop();
-  return { distancesM, speedsMps };
 }
 
 function clipPauses(pauses: PauseInterval[], startedAt: number, endedAt: number): PauseInterval[] {
@@ -73,7 +63,8 @@ export async function hideRouteEnds(
 ): Promise<RouteContent> {
   const ends = [points[0], points.at(-1)].filter((point) => point !== undefined);
   const zones = ends.map((point) => createPrivacyZone(point, privacySeed));
-  const remainingPoints = await removePointsInZones(points, zones);
+  const slicer = createTimeSlicer();
+  const remainingPoints = await removePointsInZones(points, zones, slicer);
   const startedAt = remainingPoints[0]?.t ?? route.startedAt;
   const endedAt = remainingPoints.at(-1)?.t ?? route.endedAt ?? startedAt;
   const remainingPauses = clipPauses(pauses, startedAt, endedAt);
@@ -86,13 +77,14 @@ export async function hideRouteEnds(
     hasPosition(attachment) &&
     !zones.some((zone) => intersectsZone(zone, attachment));
 
-  const profile = await computeProfileInSteps(remainingPoints);
+  const profile = await computeProfileInBatches(remainingPoints, slicer);
+  const sample = await sampleTrack(remainingPoints, profile, slicer);
   return {
     route: {
       ...route,
       startedAt,
       endedAt,
-      ...computeRouteTotals({ startedAt, endedAt }, remainingPoints, remainingPauses, profile),
+      ...computeRouteTotals({ startedAt, endedAt }, sample.points, remainingPauses, sample.profile),
     },
     points: remainingPoints,
     pauses: remainingPauses,

@@ -1,8 +1,7 @@
-import { range } from 'd3-array';
-
 import { hasPosition } from '@/lib/attachments/attachment';
 import { countMoods, type MoodEmoji } from '@/lib/attachments/moods';
-import { yieldToEventLoop } from '@/lib/device/eventLoop';
+import { createTimeSlicer } from '@/lib/device/timeSlicer';
+import { computeProfileInBatches } from '@/lib/gpxImport/batchedTotals';
 import type { EdgeInsets, MapCamera, Point, Size } from '@/lib/map/camera';
 import { clusterMarkers } from '@/lib/map/markerClusters';
 import {
@@ -11,14 +10,13 @@ import {
   type RoutePaths,
   type RouteProjection,
 } from '@/lib/map/routeProjection';
+import { parseRouteBounds } from '@/lib/routes/route';
 import { computeBounds } from '@/lib/track/geodesy';
-import { computeSmoothedSpeedsMps } from '@/lib/track/speed';
 import { buildSpeedRuns } from '@/lib/track/speedRuns';
 import type { TrackPoint } from '@/lib/track/trackPoint';
 
 import type { ShareFormat } from './privacyOptions';
 import type { ShareDraft } from './shareDraft';
-import { POINTS_PER_COMPUTATION } from './slices';
 
 export const MOOD_MARKER_RADIUS = 16;
 
@@ -51,26 +49,24 @@ export interface SummaryMap {
   snapshotView: { camera: MapCamera; size: Size } | null;
 }
 
-async function buildPathsInSlices(
+async function buildPathsInBatches(
   points: readonly TrackPoint[],
   projection: RouteProjection,
 ): Promise<RoutePaths> {
-  await yieldToEventLoop();
-  const speedsMps = computeSmoothedSpeedsMps(points);
-  const slices: RoutePaths[] = [];
-  for (const startIndex of range(0, points.length, POINTS_PER_COMPUTATION)) {
-    await yieldToEventLoop();
-    // A slice ends on the first point of the next, so that the line has no gap.
-    const endIndex = startIndex + POINTS_PER_COMPUTATION + 1;
+  const slicer = createTimeSlicer();
+  const { speedsMps } = await computeProfileInBatches(points, slicer);
+  const batches: RoutePaths[] = [];
+  await slicer.runInBatches(points.length, (startIndex, endIndex) => {
+    // A batch ends on the first point of the next, so that the line has no gap.
     const runs = buildSpeedRuns(
-      points.slice(startIndex, endIndex),
-      speedsMps.slice(startIndex, endIndex),
+      points.slice(startIndex, endIndex + 1),
+      speedsMps.slice(startIndex, endIndex + 1),
     );
-    slices.push(buildRoutePaths(runs, projection));
-  }
+    batches.push(buildRoutePaths(runs, projection));
+  });
   return {
-    casingPath: slices.map(({ casingPath }) => casingPath).join(''),
-    bandPaths: slices.flatMap(({ bandPaths }) => bandPaths),
+    casingPath: batches.map(({ casingPath }) => casingPath).join(''),
+    bandPaths: batches.flatMap(({ bandPaths }) => bandPaths),
   };
 }
 
@@ -83,12 +79,17 @@ export async function buildSummaryMap(draft: ShareDraft): Promise<SummaryMap | n
   const moods = content.attachments
     .filter((attachment) => attachment.kind === 'mood')
     .filter((mood) => hasPosition(mood));
-  await yieldToEventLoop();
-  const projection = createRouteProjection(computeBounds([...points, ...moods])!, size, padding);
+  const [west, south, east, north] = parseRouteBounds(content.route)!;
+  // A mood can lie a few metres outside the bounds of the line.
+  const corners = [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ];
+  const projection = createRouteProjection(computeBounds([...corners, ...moods])!, size, padding);
   const { camera, projectPosition } = projection;
   return {
     size,
-    paths: await buildPathsInSlices(points, projection),
+    paths: await buildPathsInBatches(points, projection),
     moodMarkers: clusterMarkers(moods, camera.zoom).map((members) => ({
       ...projectPosition(members[0]),
       id: members[0].id,

@@ -1,5 +1,5 @@
-import { createCheckpoint } from '@/lib/archive/checkpoint';
 import type { FileStorage } from '@/lib/device/fileStorage';
+import { createTimeSlicer } from '@/lib/device/timeSlicer';
 
 /** Writes `parts` as UTF-8, letting the screen update between them. */
 export async function writeTextFile(
@@ -8,14 +8,14 @@ export async function writeTextFile(
   parts: Iterable<string>,
   { signal, onPartWritten }: { signal?: AbortSignal; onPartWritten?(): void },
 ): Promise<void> {
-  const passCheckpoint = createCheckpoint(signal);
+  const slicer = createTimeSlicer(signal);
   const encoder = new TextEncoder();
   const writer = await fileStorage.openWriter(uri);
   try {
     for (const part of parts) {
       await writer.appendBytes(encoder.encode(part));
       onPartWritten?.();
-      await passCheckpoint();
+      await slicer.yieldWhenDue();
     }
   } finally {
     await writer.close();
