@@ -4,7 +4,8 @@ import type { FileStorage } from '@/lib/device/fileStorage';
 async function decodeFirstFrame(videoBlob: Blob): Promise<ImageBitmap> {
   const video = document.createElement('video');
   video.muted = true;
-  video.src = URL.createObjectURL(videoBlob);
+  const videoUrl = URL.createObjectURL(videoBlob);
+  video.src = videoUrl;
   try {
     await new Promise((resolve, reject) => {
       video.onloadeddata = () => (video.currentTime = 0.05);
@@ -13,7 +14,10 @@ async function decodeFirstFrame(videoBlob: Blob): Promise<ImageBitmap> {
     });
     return await createImageBitmap(video);
   } finally {
-    URL.revokeObjectURL(video.src);
+    // The element keeps buffering until it is unloaded, and would request the revoked URL.
+    video.removeAttribute('src');
+    video.load();
+    URL.revokeObjectURL(videoUrl);
   }
 }
 
