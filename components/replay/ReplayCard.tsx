@@ -13,6 +13,8 @@ import type { Attachment } from '@/lib/attachments/attachment';
 import { formatTimer } from '@/lib/format/durations';
 import { FLOATING_SHADOW, MOTION_DURATION_MS, RADIUS, SPACING } from '@/lib/theme/metrics';
 
+/** Keeps the card clear of the route. A marker's preview shows the text at full size. */
+const MAX_FONT_SCALE = 1.25;
 const PICTURE_HEIGHT = 76;
 export const REPLAY_CARD_HEIGHT = PICTURE_HEIGHT + 2 * SPACING.sm;
 
@@ -32,9 +34,16 @@ export const ReplayCard = memo(function ReplayCard({
   const detail = durationS === null ? text : formatTimer(durationS);
   const caption = (
     <View style={styles.caption}>
-      <Text variant="rowTitle">{label}</Text>
+      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="rowTitle">
+        {label}
+      </Text>
       {detail && (
-        <Text variant="supporting" color="onSurfaceVariant" numberOfLines={2}>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="supporting"
+          color="onSurfaceVariant"
+          numberOfLines={2}
+        >
           {detail}
         </Text>
       )}

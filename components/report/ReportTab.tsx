@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '@/components/services/useFormatter';
 import { Button } from '@/components/ui/Button';
@@ -31,6 +31,7 @@ export function ReportTab({
   onReplay,
 }: ReportTabProps): ReactElement {
   const formatter = useFormatter();
+  const isLargeText = useWindowDimensions().fontScale > 1.3;
   const chart = useMemo(
     () => buildChartData(route, attachments, track),
     [route, attachments, track],
@@ -46,7 +47,7 @@ export function ReportTab({
     <ScreenContent contentContainerStyle={styles.content}>
       <RouteStatistics route={route} />
       <Card style={styles.chartCard}>
-        <View style={styles.chartHeader}>
+        <View style={isLargeText ? styles.stackedChartHeader : styles.chartHeader}>
           <Text role="heading" variant="section" style={styles.chartTitle}>
             {getChartTitle(chart)}
           </Text>
@@ -89,13 +90,19 @@ export function ReportTab({
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingTop: SPACING.md },
   chartCard: { gap: SPACING.md, marginBottom: SPACING.xs },
-  chartHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  chartTitle: { flex: 1 },
+  chartHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.lg,
+  },
+  stackedChartHeader: { alignItems: 'flex-start', gap: SPACING.md },
+  chartTitle: { flexShrink: 1 },
   // The touch target extends into the card's padding, so the header stays one line high.
   replayButton: {
     gap: SPACING.xs,
     marginVertical: -SPACING.md,
-    marginRight: -SPACING.sm,
+    marginHorizontal: -SPACING.sm,
     paddingHorizontal: SPACING.sm,
   },
 });

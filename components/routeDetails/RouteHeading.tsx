@@ -11,6 +11,8 @@ import { MIN_TOUCH_TARGET, PAGE_GUTTER, SPACING } from '@/lib/theme/metrics';
 
 /** A longer title is set smaller, so that the tabs keep most of the screen. */
 const MAX_LARGE_TITLE_LENGTH = 28;
+/** The heading does not scroll, so at 200% it would leave the tabs little room. */
+const MAX_FONT_SCALE = 1.4;
 
 export function RouteHeading({ route }: { route: Route }): ReactElement {
   const formatter = useFormatter();
@@ -32,7 +34,7 @@ export function RouteHeading({ route }: { route: Route }): ReactElement {
       >
         {title}
       </Text>
-      <Text variant="supporting" color="onSurfaceVariant">
+      <Text variant="supporting" maxFontSizeMultiplier={MAX_FONT_SCALE} color="onSurfaceVariant">
         {summary}
       </Text>
       {description && (
@@ -42,7 +44,12 @@ export function RouteHeading({ route }: { route: Route }): ReactElement {
           onPress={() => setIsDescriptionOpen(true)}
           style={({ pressed }) => [styles.description, pressed && styles.pressed]}
         >
-          <Text variant="supporting" numberOfLines={1} style={styles.descriptionText}>
+          <Text
+            variant="supporting"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            numberOfLines={1}
+            style={styles.descriptionText}
+          >
             {description}
           </Text>
           <Icon name="chevron-forward" size={14} color="onSurfaceSubtle" />

@@ -6,8 +6,7 @@ import { openApp, test } from '@/test/helpers/preview';
 
 import { takeScreenshot } from './takeScreenshot';
 
-const LONG_TITLE =
-  'The long way round the reservoir with Grandmother, in the rain, talking all day';
+const LONG_TITLE = 'The long way round the reservoir and back through the woods, in steady rain';
 const LONG_NOTE =
   'I noticed that I had been holding my breath on every hill, and that nothing bad happened when I stopped. '.repeat(
     6,
