@@ -13,7 +13,7 @@ import type { CalendarCell, CellUnit } from '@/lib/insights/moodCalendar';
 import { isInRange } from '@/lib/insights/periods';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
-import { MAX_DAY_FONT_SCALE } from './DayGrid';
+import { MAX_CELL_FONT_SCALE } from './DayGrid';
 
 export const CELL_DATE_OPTIONS = {
   day: { weekday: 'long', day: 'numeric', month: 'long' },
@@ -51,7 +51,7 @@ export function DayCell({ cell, onPress }: CellProps): ReactElement {
         <Text
           variant={isToday ? 'supportingStrong' : 'supporting'}
           color={isToday ? 'onPrimaryContainer' : 'onSurfaceSubtle'}
-          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         >
           {new Date(cell.range.startMs).getUTCDate()}
         </Text>
@@ -92,13 +92,22 @@ export function PeriodCell({
           pressed && styles.pressed,
         ]}
       >
-        <Text variant="labelStrong" color={hasWalks ? 'onSurface' : 'onSurfaceSubtle'}>
+        <Text
+          variant="labelStrong"
+          color={hasWalks ? 'onSurface' : 'onSurfaceSubtle'}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        >
           {formatter.formatDate(cell.range.startMs, 0, nameOptions)}
         </Text>
         {hasWalks && (
           <>
             <CellSymbol mood={cell.mood} />
-            <Text variant="label" color="onSurfaceVariant" align="center">
+            <Text
+              variant="label"
+              color="onSurfaceVariant"
+              align="center"
+              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            >
               {formatter.formatCount(cell.walks.length, 'walk')}
             </Text>
           </>

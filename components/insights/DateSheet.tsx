@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/components/ui/theme';
 import { formatPeriod, getUnitRange, isInRange, type DateRange } from '@/lib/insights/periods';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
-import { DayGrid, MAX_DAY_FONT_SCALE } from './DayGrid';
+import { DayGrid, MAX_CELL_FONT_SCALE } from './DayGrid';
 import { PeriodStepper } from './PeriodStepper';
 
 interface DatePickerProps {
@@ -51,7 +51,7 @@ function DatePicker({
         <Text
           variant="supportingStrong"
           color={isSelected ? 'onPrimary' : 'onSurface'}
-          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         >
           {new Date(day.startMs).getUTCDate()}
         </Text>

@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { isInRange, listUnitRanges, type DateRange } from '@/lib/insights/periods';
 import { MIN_TOUCH_TARGET, SPACING } from '@/lib/theme/metrics';
 
-/** Seven columns of a small phone cannot hold two digits at 200%. */
-export const MAX_DAY_FONT_SCALE = 1.4;
+/** The calendar cells of a small phone cannot hold their text at 200%. */
+export const MAX_CELL_FONT_SCALE = 1.4;
 
 interface DayGridProps {
   /** A week or a month. */
@@ -32,7 +32,7 @@ export function DayGrid({ range, renderDay }: DayGridProps): ReactElement {
             variant="label"
             color="onSurfaceSubtle"
             align="center"
-            maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
             style={styles.weekday}
           >
             {formatter.formatDate(startMs, 0, { weekday: 'narrow' })}

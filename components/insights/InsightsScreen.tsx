@@ -107,7 +107,7 @@ function PeriodInsights({ firstLocalStartedAt, lastLocalStartedAt }: JournalExte
         }
       />
       <ScreenContent stickyHeaderIndices={[1]} contentContainerStyle={styles.content}>
-        <Text role="heading" variant="pageTitle">
+        <Text role="heading" variant="pageTitle" style={styles.title}>
           Insights
         </Text>
         <View style={styles.controls}>
@@ -166,10 +166,10 @@ export function InsightsScreen(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   content: { gap: 0, paddingTop: 0 },
+  title: { paddingBottom: SPACING.xs },
   controls: {
     marginHorizontal: -PAGE_GUTTER,
     paddingHorizontal: PAGE_GUTTER,
-    paddingTop: SPACING.xs,
     backgroundColor: colors.background,
   },
 }));

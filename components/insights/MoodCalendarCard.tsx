@@ -39,7 +39,7 @@ export function MoodCalendarCard({
   return (
     <InsightCard
       sentence={describeCalendar(cells, unit, formatter)}
-      detail={`Each ${unit} shows its most frequent mood`}
+      detail={`Most frequent mood of each ${unit}`}
     >
       {unit === 'day' ? (
         <DayGrid

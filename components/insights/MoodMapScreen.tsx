@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/components/services/servicesContext';
@@ -42,28 +42,34 @@ function FilledMoodMap({ moodMap, range }: { moodMap: MoodMap; range: DateRange 
         style={[styles.backButton, { top: backButtonTop }]}
       />
       <MapPanel style={styles.panel}>
-        <View>
-          <Text role="heading" variant="sheetTitle">
-            Mood map
-          </Text>
-          <Text variant="supporting" color="onSurfaceVariant">
-            {formatDateRange(range, formatter)} · {formatter.formatCount(walkCount, 'walk')}
-          </Text>
-        </View>
-        {markers.length > 0 ? (
-          <>
-            <Text variant="supporting">
-              {formatter.formatCount(markers.length, 'mood')} placed. A glow marks where most were
-              brighter.
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.panelContent}
+        >
+          <View>
+            <Text role="heading" variant="sheetTitle">
+              Mood map
             </Text>
-            <ToneLegend />
-          </>
-        ) : (
-          <Banner
-            icon="happy-outline"
-            message="No mood has a place on these walks yet. Add one while you walk, and it appears here."
-          />
-        )}
+            <Text variant="supporting" color="onSurfaceVariant">
+              {formatDateRange(range, formatter)} · {formatter.formatCount(walkCount, 'walk')}
+            </Text>
+          </View>
+          {markers.length > 0 ? (
+            <>
+              <Text variant="supporting">
+                {formatter.formatCount(markers.length, 'mood')} placed. A glow marks where most were
+                brighter.
+              </Text>
+              <ToneLegend />
+            </>
+          ) : (
+            <Banner
+              icon="happy-outline"
+              message="No mood has a place on these walks yet. Add one while you walk, and it appears here."
+            />
+          )}
+        </ScrollView>
       </MapPanel>
       <MoodClusterSheet markers={openMarkers} onClose={() => setOpenMarkers([])} />
     </View>
@@ -102,5 +108,7 @@ export function MoodMapScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   backButton: { position: 'absolute', left: PAGE_GUTTER },
-  panel: { gap: SPACING.md, marginTop: -RADIUS.sheet },
+  // With large text the panel scrolls, so that the map keeps half of the screen.
+  panel: { maxHeight: '50%', marginTop: -RADIUS.sheet },
+  panelContent: { gap: SPACING.md },
 });

@@ -41,7 +41,7 @@ export function ReportOptionsScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title="Report for a therapist" />
+      <ScreenHeader title="Therapist report" />
       <ScreenContent>
         <Banner
           icon="shield-checkmark-outline"

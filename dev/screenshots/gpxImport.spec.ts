@@ -10,6 +10,7 @@ const UNTIMED_TRACK =
 
 const REFUSED_FILES = {
   'too-large': Buffer.alloc(21 * 1024 * 1024),
+  empty: '',
   damaged: '<gpx><trk>',
   'not-utf8': Buffer.from([0xff, 0xfe]),
   'no-track': '<gpx/>',

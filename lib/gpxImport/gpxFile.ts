@@ -30,6 +30,7 @@ export async function readGpxFile(
     );
   }
   const bytes = await fileStorage.readFile(uri);
+  if (bytes.length === 0) throw new AppError('gpxEmpty', 'Invalid sizeBytes: expected > 0');
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const parser = createGpxParser();
   for (let offsetBytes = 0; offsetBytes < bytes.length; offsetBytes += CHUNK_SIZE_BYTES) {

@@ -53,7 +53,7 @@ export function describeMoodChanges(
     sentence: tone
       ? `You ended ${formatNumber(counts[tone])} of ${total} walks ${CHANGE_PHRASES[tone]}`
       : `Your mood went different ways on these ${total} walks`,
-    detail: `${formatNumber(counts.brighter)} brighter · ${formatNumber(counts.middle)} much the same · ${formatNumber(counts.heavier)} heavier`,
+    detail: `${formatNumber(counts.brighter)} brighter · ${formatNumber(counts.middle)} similar · ${formatNumber(counts.heavier)} heavier`,
   };
 }
 

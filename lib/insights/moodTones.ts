@@ -14,7 +14,7 @@ export const TONE_LABELS: Record<MoodTone, string> = {
 
 export const CHANGE_LABELS: Record<MoodTone, string> = {
   ...TONE_LABELS,
-  middle: 'Much the same',
+  middle: 'Similar',
 };
 
 export const TONE_COLOR_NAMES: Record<MoodTone, ColorName> = {

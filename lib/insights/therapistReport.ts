@@ -22,7 +22,7 @@ export interface ReportEntry {
   speedMps: number | null;
 }
 
-/** It has no title, position or media field, so that no format can disclose one. */
+/** All that a report says about one walk. It has no title, position or media on purpose. */
 export interface ReportWalk {
   localStartedAt: number;
   distanceM: number;

@@ -32,7 +32,7 @@ test('previews a report and shares it as CSV', async ({ page }) => {
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Preview report' }).click();
   await expectNoAxeViolations(page);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('radio', { name: /^CSV/ }).click();
   await page.getByRole('button', { name: 'Preview report' }).click();
   await expectNoAxeViolations(page);

@@ -202,7 +202,7 @@ describe('refusals', () => {
       buildGpx(buildTrack(buildSegment(['01/02/2026 9:00']))),
       'gpxWithoutTimes',
     ],
-    ['no content', '', 'gpxMalformed'],
+    ['no content', '', 'gpxEmpty'],
     ['its end cut off', WALK.slice(0, -20), 'gpxMalformed'],
     ['another root element', '<kml></kml>', 'gpxMalformed'],
     ['an empty latitude', WALK.replace('50.0001', ''), 'gpxMalformed'],
