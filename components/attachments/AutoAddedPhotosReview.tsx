@@ -55,8 +55,8 @@ export function AutoAddedPhotosReview({ routeId }: { routeId: string }): ReactEl
   if (permission === null || contentQuery.status !== 'ready') return null;
   const { route, photos } = contentQuery.data;
   const hasNotice = autoAddPhotos && permission !== 'granted';
-  const isScanning = autoAddPhotos && !hasNotice && scan.isRunning;
-  const hasContent = photos.length > 0 || hasNotice || isScanning || scan.errorMessage !== null;
+  const hasContent =
+    photos.length > 0 || hasNotice || scan.isProgressShown || scan.errorMessage !== null;
   if (!route || !hasContent) return null;
 
   async function allowAccess(): Promise<void> {
@@ -90,7 +90,7 @@ export function AutoAddedPhotosReview({ routeId }: { routeId: string }): ReactEl
           />
         </>
       )}
-      {isScanning && <ScanProgress />}
+      {scan.isProgressShown && <ScanProgress />}
       {scan.errorMessage && (
         <Banner
           tone="error"

@@ -63,6 +63,17 @@ describe('AutoAddedPhotosReview', () => {
     expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
   });
 
+  it('shows progress while a scan is slow', async () => {
+    const { photoLibrary } = await walkWithSystemPhoto('granted');
+    let finishListing = () => {};
+    jest
+      .spyOn(photoLibrary, 'listPhotos')
+      .mockReturnValueOnce(new Promise((resolve) => (finishListing = () => resolve([]))));
+    await stopWalk();
+    expect(await screen.findByText('Looking for photos from this walk…')).toBeOnTheScreen();
+    await act(async () => finishListing());
+  });
+
   it('says when a photo could not be added', async () => {
     const { storage, photo } = await walkWithSystemPhoto('granted');
     storage.files.delete(photo.uri);
