@@ -52,7 +52,7 @@ function RouteDetailsPage(details: RouteDetails): ReactElement {
       <Tabs labels={TAB_LABELS} selectedLabel={tab} onSelect={(label) => setTab(label)} />
       <View style={styles.fill}>
         {/* The map stays mounted under the other tabs, so it keeps its line and its camera. */}
-        <View aria-hidden={tab !== 'Map'} style={styles.fill}>
+        <View aria-hidden={tab !== 'Map'} collapsable={false} style={styles.fill}>
           <MapTab {...details} onShowTimeline={() => setTab('Timeline')} />
         </View>
         {tab !== 'Map' && (
