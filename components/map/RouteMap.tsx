@@ -15,7 +15,7 @@ import type { Bounds } from '@/lib/track/geodesy';
 import type { SpeedRun } from '@/lib/track/speedRuns';
 import type { Position } from '@/lib/track/trackPoint';
 
-import { ScaleBar } from './ScaleBar';
+import { MAX_MAP_FONT_SCALE, ScaleBar } from './ScaleBar';
 import { useMapCamera } from './useMapCamera';
 import { useMarkerAnnotations, type MarkerProps } from './useMarkerAnnotations';
 
@@ -103,7 +103,13 @@ export function RouteMap<Marker extends MapMarker>({
           ]}
         >
           <View>{isInteractive && <ScaleBar camera={viewProps.camera} />}</View>
-          <Text variant="label" color="onSurfaceVariant" align="right" style={styles.attribution}>
+          <Text
+            variant="label"
+            color="onSurfaceVariant"
+            align="right"
+            maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
+            style={styles.attribution}
+          >
             {attribution}
           </Text>
         </View>

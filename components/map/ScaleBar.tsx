@@ -7,6 +7,9 @@ import { createThemedStyles } from '@/components/ui/theme';
 import type { MapCamera } from '@/lib/map/camera';
 import { computeScaleBarLength } from '@/lib/map/scaleBar';
 
+/** Larger text would cover the route, which the camera fits to a fixed margin. */
+export const MAX_MAP_FONT_SCALE = 1.2;
+
 export function ScaleBar({ camera }: { camera: MapCamera }): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
@@ -14,7 +17,7 @@ export function ScaleBar({ camera }: { camera: MapCamera }): ReactElement {
   const length = `${formatter.formatNumber(value)} ${unit}`;
   return (
     <View accessible role="img" aria-label={`Map scale: ${length}`}>
-      <Text variant="label" color="onSurfaceVariant">
+      <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
         {length}
       </Text>
       <View style={[styles.bar, { width }]} />

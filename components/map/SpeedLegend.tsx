@@ -6,6 +6,9 @@ import { Text } from '@/components/ui/Text';
 import { buildSpeedLegend } from '@/lib/map/speedLegend';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
+/** Larger labels wrap, and the legend then takes half of the map. */
+const MAX_FONT_SCALE = 1.3;
+
 export function SpeedLegend(): ReactElement {
   const entries = buildSpeedLegend(useFormatter());
   const description = entries.map(({ label, range }) => `${label}, ${range}`).join('. ');
@@ -19,8 +22,10 @@ export function SpeedLegend(): ReactElement {
       {entries.map(({ band, color, label, range }) => (
         <View key={band} style={styles.entry}>
           <View style={[styles.swatch, { backgroundColor: color }]} />
-          <Text variant="labelStrong">{label}</Text>
-          <Text variant="label" color="onSurfaceSubtle">
+          <Text variant="labelStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {label}
+          </Text>
+          <Text variant="label" color="onSurfaceSubtle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {range}
           </Text>
         </View>

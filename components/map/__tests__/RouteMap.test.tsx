@@ -149,4 +149,10 @@ describe('overlays', () => {
     fireViewEvent('styleLoad', '© OpenStreetMap');
     expect(screen.getByText('© OpenStreetMap')).toBeOnTheScreen();
   });
+
+  it.each(['50 m', '© OpenStreetMap'])('limits the font scale of %s', async (text) => {
+    await renderMap({ position: START }, { units: 'km' });
+    fireViewEvent('styleLoad', '© OpenStreetMap');
+    expect(screen.getByText(text)).toHaveProp('maxFontSizeMultiplier', 1.2);
+  });
 });
