@@ -1,5 +1,5 @@
-import { BarlowCondensed_600SemiBold } from '@expo-google-fonts/barlow-condensed/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { BarlowCondensed_600SemiBold } from '@expo-google-fonts/barlow-condensed/600SemiBold';
 import { loadAsync as loadFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
@@ -36,9 +36,8 @@ export function AppRoot({ loadServices, views, routeContext }: AppRootProps): Re
     }, [loadServices, views]),
   );
 
-  // The router hides the splash screen once it has rendered, but does not render after a failure.
   useEffect(() => {
-    if (launch.status === 'error') hideSplashScreen();
+    if (launch.status !== 'loading') hideSplashScreen();
   }, [launch.status]);
 
   return (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { resolveMediaUri } from '@/lib/journal/journal';
 import { markUnreferenced } from '@/lib/journal/mediaFiles';
@@ -6,6 +7,10 @@ import { createServicesLoader } from '@/lib/services/appServices';
 import { press, renderApp, renderAppRoot } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+
+beforeEach(() => jest.mocked(hideSplashScreen).mockClear());
 
 async function renderWithFirstOpenFailing() {
   const device = await createTestDevice();
@@ -15,6 +20,26 @@ async function renderWithFirstOpenFailing() {
     .mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'));
   await renderAppRoot(createServicesLoader({ ...device, openSqlConnection }));
 }
+
+describe('the splash screen', () => {
+  it('stays while the journal opens', async () => {
+    await renderAppRoot(() => new Promise(jest.fn()));
+
+    expect(hideSplashScreen).not.toHaveBeenCalled();
+  });
+
+  it('hides when the journal is open', async () => {
+    await renderApp(await createTestDevice());
+
+    expect(hideSplashScreen).toHaveBeenCalled();
+  });
+
+  it('hides when the journal does not open', async () => {
+    await renderWithFirstOpenFailing();
+
+    expect(hideSplashScreen).toHaveBeenCalled();
+  });
+});
 
 describe('a launch', () => {
   it('explains a database that does not open', async () => {
