@@ -24,13 +24,15 @@ export const expoAuthenticator: Authenticator = {
     if (result.success) return 'success';
     return CANCEL_ERRORS.includes(result.error) ? 'cancelled' : 'failed';
   },
-  setAppSwitcherProtection(isEnabled) {
+  async setAppSwitcherProtection(isEnabled) {
     if (Platform.OS === 'ios') {
       return isEnabled
         ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
         : disableAppSwitcherProtectionAsync();
     }
+    // The library ignores a repeated request, but JS can outlive the activity that has the flag.
+    await allowScreenCaptureAsync();
     // Android takes its picture before JS can draw a cover; FLAG_SECURE blanks that picture.
-    return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+    if (isEnabled) await preventScreenCaptureAsync();
   },
 };

@@ -62,4 +62,14 @@ describe('setAppSwitcherProtection', () => {
 
     expect(ScreenCapture[functionName]).toHaveBeenCalledTimes(1);
   });
+
+  it('clears the request of an earlier Android activity before it makes its own', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    await expoAuthenticator.setAppSwitcherProtection(true);
+
+    const [allowCallOrder] = ScreenCapture.allowScreenCaptureAsync.mock.invocationCallOrder;
+    const [preventCallOrder] = ScreenCapture.preventScreenCaptureAsync.mock.invocationCallOrder;
+    expect(allowCallOrder).toBeLessThan(preventCallOrder);
+  });
 });
