@@ -64,7 +64,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    // The sitemap is a developer's screen that a link could open in a release build.
+    ['expo-router', { sitemap: false }],
     '@maplibre/maplibre-react-native',
     [
       'expo-splash-screen',

@@ -42,6 +42,12 @@ describe('build settings', () => {
   });
 });
 
+describe('the router', () => {
+  it('has no sitemap screen', () => {
+    expect(config.extra.router.sitemap).toBe(false);
+  });
+});
+
 describe('AndroidManifest.xml', () => {
   const { manifest } = android.manifest;
   const [application] = manifest.application;
