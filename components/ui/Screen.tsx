@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { useBottomPadding } from './useBottomPadding';
+import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 
 /** A page that clears the status bar and the keyboard. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
@@ -55,8 +56,10 @@ export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElemen
 export function ScreenContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
+  const scrollRefs = useFocusedFieldScroll();
   return (
     <ScrollView
+      {...scrollRefs}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}

@@ -14,6 +14,7 @@ import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { useAndroidBackButton } from './useAndroidBackButton';
 import { useBottomPadding } from './useBottomPadding';
+import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -106,6 +107,7 @@ export function SheetSurface({ isTopSheet, onSlidOut, ...props }: SheetSurfacePr
   const topInset = useSafeAreaInsets().top + SPACING.sm;
   const windowHeight = useWindowDimensions().height;
   const paddingBottom = useBottomPadding();
+  const scrollRefs = useFocusedFieldScroll();
 
   function requestClose(): void {
     if (isOpen && isDismissible) onClose();
@@ -120,6 +122,8 @@ export function SheetSurface({ isTopSheet, onSlidOut, ...props }: SheetSurfacePr
 
   return (
     <View
+      // A flattened view gets no escape gesture, and reattaches its children when it is hidden.
+      collapsable={false}
       role="dialog"
       aria-label={title}
       aria-modal={isTopSheet}
@@ -146,6 +150,7 @@ export function SheetSurface({ isTopSheet, onSlidOut, ...props }: SheetSurfacePr
         onClose={isOpen ? onClose : onSlidOut}
       >
         <BottomSheetScrollView
+          {...scrollRefs}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom }]}
         >
