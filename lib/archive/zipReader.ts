@@ -10,7 +10,7 @@ import { checkSignature, readRange, readZipRecord } from './zipRecord';
 const LOCAL_HEADER = { signature: 0x04034b50, sizeBytes: 30 };
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
-const STORED_CHUNK_SIZE_BYTES = 512 * 1024;
+const STORED_CHUNK_SIZE_BYTES = 1024 * 1024;
 /** Deflate expands by up to 1,032 times, so one chunk inflates to at most 17 MB. */
 const DEFLATE_CHUNK_SIZE_BYTES = 16 * 1024;
 /** A valid stream yields output at least every 64 KB. fflate buffers input that yields none. */

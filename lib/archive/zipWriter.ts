@@ -4,7 +4,7 @@ import type { FileStorage, FileWriter } from '@/lib/device/fileStorage';
 
 import { createCheckpoint } from './checkpoint';
 
-const CHUNK_SIZE_BYTES = 512 * 1024;
+const CHUNK_SIZE_BYTES = 1024 * 1024;
 const STORED_METHOD = 0;
 /** fflate rejects an entry dated outside 1980 to 2099, and a phone's clock can be set to anything. */
 const MIN_ENTRY_TIME_MS = Date.UTC(1980, 0, 2);
