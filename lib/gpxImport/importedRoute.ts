@@ -5,12 +5,12 @@ import {
 } from '@/lib/attachments/attachment';
 import type { TimeSlicer } from '@/lib/device/timeSlicer';
 import type { Journal } from '@/lib/journal/journal';
+import { computeProfileInBatches, sampleTrack } from '@/lib/routes/batchedTotals';
 import type { RouteContent } from '@/lib/routes/routeContent';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from '@/lib/routes/routeText';
 import { computeRouteTotals } from '@/lib/routes/routeTotals';
 import type { TrackPoint } from '@/lib/track/trackPoint';
 
-import { computeProfileInBatches, sampleTrack } from './batchedTotals';
 import type { GpxWaypoint } from './gpxDocument';
 import type { ImportedWalk } from './importedWalks';
 import type { PlacedWaypoint } from './waypointPlacement';

@@ -1,6 +1,6 @@
 import { hasPosition, type Attachment } from '@/lib/attachments/attachment';
 import { createTimeSlicer, type TimeSlicer } from '@/lib/device/timeSlicer';
-import { computeProfileInBatches, sampleTrack } from '@/lib/gpxImport/batchedTotals';
+import { computeProfileInBatches, sampleTrack } from '@/lib/routes/batchedTotals';
 import type { RouteContent } from '@/lib/routes/routeContent';
 import { computeRouteTotals } from '@/lib/routes/routeTotals';
 import type { PauseInterval, TrackPoint } from '@/lib/track/trackPoint';

@@ -1,7 +1,6 @@
 import { hasPosition } from '@/lib/attachments/attachment';
 import { countMoods, type MoodEmoji } from '@/lib/attachments/moods';
 import { createTimeSlicer } from '@/lib/device/timeSlicer';
-import { computeProfileInBatches } from '@/lib/gpxImport/batchedTotals';
 import type { EdgeInsets, MapCamera, Point, Size } from '@/lib/map/camera';
 import { clusterMarkers } from '@/lib/map/markerClusters';
 import {
@@ -10,6 +9,7 @@ import {
   type RoutePaths,
   type RouteProjection,
 } from '@/lib/map/routeProjection';
+import { computeProfileInBatches } from '@/lib/routes/batchedTotals';
 import { parseRouteBounds } from '@/lib/routes/route';
 import { computeBounds } from '@/lib/track/geodesy';
 import { buildSpeedRuns } from '@/lib/track/speedRuns';

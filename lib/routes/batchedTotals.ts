@@ -2,9 +2,10 @@
 import { maxIndex, minIndex } from 'd3-array';
 
 import type { TimeSlicer } from '@/lib/device/timeSlicer';
-import { computeTrackProfile, type TrackProfile } from '@/lib/routes/routeTotals';
 import { SMOOTHING_RADIUS } from '@/lib/track/speed';
 import type { TrackPoint } from '@/lib/track/trackPoint';
+
+import { computeTrackProfile, type TrackProfile } from './routeTotals';
 
 /** The points beyond a batch on which its speeds depend: the smoothing window, and one neighbour. */
 const PROFILE_OVERLAP = SMOOTHING_RADIUS + 1;
