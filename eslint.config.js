@@ -1,6 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
+const path = require('node:path');
 
 const TEST_FILES = [
   '**/__tests__/**',
@@ -61,7 +62,11 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'output', 'ios', 'android']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': { typescript: true },
+      // Without the absolute path, packages count as internal inside the dev workspaces.
+      'import/external-module-folders': [path.join(__dirname, 'node_modules')],
+    },
     rules: {
       'no-empty': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],

@@ -7,12 +7,13 @@ export interface TypeStyle {
   fontWeight?: '400' | '500' | '600' | '700';
 }
 
+/** Barlow Condensed needs a line of 1.2 em: below that, phones clip accents and descenders. */
 export const TYPOGRAPHY = {
   timer: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 76, lineHeight: 84 },
-  pageTitle: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 40, lineHeight: 44 },
-  headline: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 32, lineHeight: 36 },
-  sheetTitle: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 28, lineHeight: 32 },
-  cardTitle: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 24, lineHeight: 28 },
+  pageTitle: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 40, lineHeight: 48 },
+  headline: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 32, lineHeight: 39 },
+  sheetTitle: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 28, lineHeight: 34 },
+  cardTitle: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 24, lineHeight: 29 },
   statistic: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 26, lineHeight: 30 },
   section: { fontSize: 17, lineHeight: 23, fontWeight: '700' },
   rowTitle: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
