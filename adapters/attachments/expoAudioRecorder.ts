@@ -1,5 +1,6 @@
 import {
   AudioModule,
+  getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -9,7 +10,7 @@ import { Platform } from 'react-native';
 
 import type { AudioRecorder, AudioRecording } from '@/lib/attachments/audioRecorder';
 
-import { convertPermissionResponse } from './permissionResponse';
+import { requestMissingPermission } from './permissionResponse';
 
 const SILENCE_DBFS = -160;
 
@@ -60,7 +61,8 @@ function observeRecording(recorder: NativeRecorder, uri: string): AudioRecording
 }
 
 export const expoAudioRecorder: AudioRecorder = {
-  requestPermission: () => requestRecordingPermissionsAsync().then(convertPermissionResponse),
+  requestPermission: () =>
+    requestMissingPermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
 
   async startRecording(maxDurationS) {
     await setAudioModeAsync({

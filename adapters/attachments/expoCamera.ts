@@ -1,4 +1,5 @@
 import {
+  getCameraPermissionsAsync,
   getPendingResultAsync,
   launchCameraAsync,
   requestCameraPermissionsAsync,
@@ -7,7 +8,7 @@ import {
 
 import type { Camera, CapturedFile } from '@/lib/attachments/camera';
 
-import { convertPermissionResponse } from './permissionResponse';
+import { requestMissingPermission } from './permissionResponse';
 
 function convertResult({ assets }: ImagePickerResult): CapturedFile | null {
   const asset = assets?.[0];
@@ -16,7 +17,8 @@ function convertResult({ assets }: ImagePickerResult): CapturedFile | null {
 }
 
 export const expoCamera: Camera = {
-  requestPermission: () => requestCameraPermissionsAsync().then(convertPermissionResponse),
+  requestPermission: () =>
+    requestMissingPermission(getCameraPermissionsAsync, requestCameraPermissionsAsync),
   capturePhoto: () => launchCameraAsync({ mediaTypes: 'images', quality: 0.9 }).then(convertResult),
   captureVideo: (maxDurationS) =>
     launchCameraAsync({

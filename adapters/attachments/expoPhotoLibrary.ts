@@ -28,6 +28,10 @@ function convertLibraryPermission(response: PermissionResponse): PhotoLibraryPer
   return response.accessPrivileges === 'limited' ? 'limited' : convertPermissionResponse(response);
 }
 
+async function getPermission(): Promise<PhotoLibraryPermission> {
+  return convertLibraryPermission(await getPermissionsAsync(false, ['photo']));
+}
+
 async function readPhotoFlags({
   id,
   filename,
@@ -43,8 +47,13 @@ async function readPhotoFlags({
 }
 
 export const expoPhotoLibrary: PhotoLibrary = {
-  getPermission: () => getPermissionsAsync(false, ['photo']).then(convertLibraryPermission),
-  requestPermission: () => requestPermissionsAsync(false, ['photo']).then(convertLibraryPermission),
+  getPermission,
+
+  async requestPermission() {
+    // Not `requestMissingPermission`: limited access counts as granted, and a request can widen it.
+    if ((await getPermission()) === 'granted') return 'granted';
+    return convertLibraryPermission(await requestPermissionsAsync(false, ['photo']));
+  },
 
   async listPhotos(startMs, endMs) {
     const assets = await new Query()

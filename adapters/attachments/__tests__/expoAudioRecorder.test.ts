@@ -1,4 +1,9 @@
-import { AudioModule, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import {
+  AudioModule,
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+} from 'expo-audio';
 import { Platform } from 'react-native';
 
 import { expoAudioRecorder } from '../expoAudioRecorder';
@@ -13,6 +18,7 @@ jest.mock('expo-audio', () => ({
       web: { mimeType: 'audio/webm' },
     },
   },
+  getRecordingPermissionsAsync: jest.fn(),
   requestRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
 }));
@@ -39,7 +45,14 @@ function mockNativeRecorder() {
 beforeEach(() => jest.clearAllMocks());
 
 describe('expoAudioRecorder', () => {
+  it('does not request a granted permission', async () => {
+    (getRecordingPermissionsAsync as jest.Mock).mockResolvedValue({ granted: true });
+    expect(await expoAudioRecorder.requestPermission()).toBe('granted');
+    expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
+  });
+
   it('maps a final refusal to denied', async () => {
+    (getRecordingPermissionsAsync as jest.Mock).mockResolvedValue({ granted: false });
     (requestRecordingPermissionsAsync as jest.Mock).mockResolvedValue({ canAskAgain: false });
     expect(await expoAudioRecorder.requestPermission()).toBe('denied');
   });

@@ -3,6 +3,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { expoCamera } from '../expoCamera';
 
 jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   getPendingResultAsync: jest.fn(),
@@ -11,12 +12,21 @@ jest.mock('expo-image-picker', () => ({
 const picker = ImagePicker as unknown as Record<keyof typeof ImagePicker, jest.Mock>;
 const URI = 'file:///cache/ImagePicker/capture';
 
+beforeEach(() => jest.clearAllMocks());
+
 describe('expoCamera', () => {
+  it('does not request a granted permission', async () => {
+    picker.getCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    expect(await expoCamera.requestPermission()).toBe('granted');
+    expect(picker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+  });
+
   it.each([
     [{ granted: true, canAskAgain: true }, 'granted'],
     [{ granted: false, canAskAgain: true }, 'undetermined'],
     [{ granted: false, canAskAgain: false }, 'denied'],
   ])('maps the permission %o to %s', async (response, expectedStatus) => {
+    picker.getCameraPermissionsAsync.mockResolvedValue({ granted: false });
     picker.requestCameraPermissionsAsync.mockResolvedValue(response);
     expect(await expoCamera.requestPermission()).toBe(expectedStatus);
   });

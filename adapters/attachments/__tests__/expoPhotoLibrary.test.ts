@@ -46,7 +46,18 @@ beforeEach(() => {
 });
 
 describe('permissions', () => {
+  it.each([
+    ['all', 0],
+    ['limited', 1],
+  ])('with access to %s photos makes %i requests', async (accessPrivileges, requestCount) => {
+    (getPermissionsAsync as jest.Mock).mockResolvedValue({ granted: true, accessPrivileges });
+    (requestPermissionsAsync as jest.Mock).mockResolvedValue({ granted: true });
+    await expoPhotoLibrary.requestPermission();
+    expect(requestPermissionsAsync).toHaveBeenCalledTimes(requestCount);
+  });
+
   it('requests read access to photos only', async () => {
+    (getPermissionsAsync as jest.Mock).mockResolvedValue({ granted: false });
     (requestPermissionsAsync as jest.Mock).mockResolvedValue({ granted: true });
     expect(await expoPhotoLibrary.requestPermission()).toBe('granted');
     expect(requestPermissionsAsync).toHaveBeenCalledWith(false, ['photo']);
