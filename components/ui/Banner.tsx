@@ -39,10 +39,12 @@ export function Banner({
   useAnnouncement(tone === 'warning' || tone === 'error' ? message : null);
   return (
     <View style={[styles.banner, { backgroundColor: colors[container], borderColor }, style]}>
-      <Icon name={icon} size={18} color={content} />
-      <Text variant="supporting" color={content} style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.content}>
+        <Icon name={icon} size={18} color={content} />
+        <Text variant="supporting" color={content} style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && (
         <Pressable
           role="button"
@@ -61,18 +63,30 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },
+  // The action moves below the message when less than `flexBasis` would remain beside it.
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 156,
+  },
   message: { flex: 1, paddingVertical: SPACING.sm },
   action: {
     minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,
-    maxWidth: '40%',
+    maxWidth: '100%',
     justifyContent: 'center',
   },
   pressed: { opacity: 0.6 },
