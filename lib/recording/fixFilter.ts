@@ -39,16 +39,12 @@ export function exceedsSpeedLimit(from: LocationFix, to: LocationFix): boolean {
   return computeImpliedSpeedMps(from, to) > MAX_SPEED_MPS;
 }
 
-export function isLargeJump(from: LocationFix, to: LocationFix): boolean {
-  return computeDistanceM(from, to) > LARGE_JUMP_DISTANCE_M || exceedsSpeedLimit(from, to);
-}
-
 /** A jump is an outlier or a vehicle. Only the fix after it can tell which. */
 export function isJump(from: LocationFix, to: LocationFix): boolean {
+  const distanceM = computeDistanceM(from, to);
   const isFastJump =
-    computeDistanceM(from, to) > JUMP_DISTANCE_M &&
-    computeImpliedSpeedMps(from, to) > JUMP_SPEED_MPS;
-  return isFastJump || isLargeJump(from, to);
+    distanceM > JUMP_DISTANCE_M && computeImpliedSpeedMps(from, to) > JUMP_SPEED_MPS;
+  return isFastJump || distanceM > LARGE_JUMP_DISTANCE_M || exceedsSpeedLimit(from, to);
 }
 
 export function confirmsJump(from: LocationFix, jump: LocationFix, next: LocationFix): boolean {

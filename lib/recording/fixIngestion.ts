@@ -2,12 +2,13 @@
 import { computeDistanceM } from '@/lib/track/geodesy';
 import type { PauseInterval } from '@/lib/track/trackPoint';
 
-import { parseAccurateFix, type AccurateFix } from './fixFilter';
+import { computeImpliedSpeedMps, parseAccurateFix, type AccurateFix } from './fixFilter';
 import type { LocationFix } from './locationService';
 import { closePauseInterval, getLastPauseEnd, getOpenPause, openPauseInterval } from './pauses';
 import {
   hasDefiniteSpeed,
   isMoving,
+  MOVING_SPEED_MPS,
   observeFix,
   STATIONARY_RADIUS_M,
   type Segment,
@@ -76,19 +77,35 @@ function applyGap(session: Session, t: number): Session {
   return { ...session, pauses: [...pauses, { start, end: t, source: 'auto' }] };
 }
 
+/** True when `to` is a minute or more after `from`, and too near it for the walker to have walked. */
+function isRestBetween(from: LocationFix, to: LocationFix): boolean {
+  return (
+    to.t - from.t >= AUTO_PAUSE_DELAY_MS && computeImpliedSpeedMps(from, to) < MOVING_SPEED_MPS
+  );
+}
+
+function shouldAutoPause(segment: Segment, fix: AccurateFix): boolean {
+  // Indoors, usable fixes cease, and the next may come only once the walker has moved off.
+  if (isRestBetween(segment.lastFix, fix)) return true;
+  return (
+    fix.t - observeFix(segment, fix).lastMovedAt >= AUTO_PAUSE_DELAY_MS &&
+    isRestBetween(segment.lastPoint, fix)
+  );
+}
+
 function applyBelievedFix(previous: Session, fix: AccurateFix, isAutoPauseOn: boolean): Session {
   const session = { ...previous, position: fix };
-  if (getOpenPause(session.pauses)?.source === 'auto') return applyAutoPausedFix(session, fix);
-  const track = extendTrack(session.track, fix);
-  const stoppedAt = track.segment?.lastMovedAt ?? fix.t;
-  const shouldPause =
-    isAutoPauseOn &&
-    fix.t - stoppedAt >= AUTO_PAUSE_DELAY_MS &&
-    stoppedAt >= getLastPauseEnd(session.pauses);
-  const pauses = shouldPause
-    ? openPauseInterval(session.pauses, stoppedAt, 'auto')
-    : session.pauses;
-  return { ...session, track, pauses };
+  const { track, pauses } = session;
+  const { segment } = track;
+  if (getOpenPause(pauses)?.source === 'auto') return applyAutoPausedFix(session, fix);
+  const canAutoPause = isAutoPauseOn && segment && segment.lastMovedAt >= getLastPauseEnd(pauses);
+  if (!canAutoPause || !shouldAutoPause(segment, fix)) {
+    return { ...session, track: extendTrack(track, fix) };
+  }
+  return applyAutoPausedFix(
+    { ...session, pauses: openPauseInterval(pauses, segment.lastMovedAt, 'auto') },
+    fix,
+  );
 }
 
 function hasMovedOff(segment: Segment): boolean {
@@ -110,9 +127,14 @@ function applyAutoPausedFix(session: Session, fix: AccurateFix): Session {
       pauses: closePauseInterval(pauses, fix.t),
     };
   }
-  const segment = observeFix(track.segment, fix);
+  const { lastFix } = track.segment;
+  const followsSilence = isRestBetween(lastFix, fix) || fix.t - lastFix.t > MAX_GAP_MS;
+  const restingSegment = followsSilence
+    ? { ...track.segment, lastStationaryFix: fix, movingSince: null }
+    : track.segment;
+  const segment = observeFix(restingSegment, fix);
   if (!hasMovedOff(segment)) return { ...session, track: { ...track, segment } };
-  const departureFix = track.segment.lastStationaryFix;
+  const departureFix = restingSegment.lastStationaryFix;
   const nextTrack = { ...track, segment: null, segmentIndex: track.segmentIndex + 1 };
   return {
     ...session,

@@ -5,7 +5,7 @@ import { computeImpliedSpeedMps, type AccurateFix } from './fixFilter';
 
 export const MOVING_SPEED_MPS = 0.3;
 /** Above this, one reading shows movement. A phone lying still reports up to about 0.7 m/s. */
-export const DEFINITE_SPEED_MPS = 0.8;
+const DEFINITE_SPEED_MPS = 0.8;
 const MOVING_CONFIRMATION_MS = 10_000;
 
 const MIN_POINT_INTERVAL_MS = 5_000;
@@ -13,6 +13,9 @@ const POINT_INTERVAL_MS_PER_ACCURACY_M = 750;
 const MIN_POINT_SPACING_M = 5;
 /** How far a walker who is not moving must be from the last point for a fix to be stored. */
 export const STATIONARY_RADIUS_M = 25;
+
+/** How far the speed between two positions may exceed the reported speed before it is noise. */
+const MAX_IMPLIED_SPEED_RATIO = 1.1;
 
 export interface Segment {
   lastPoint: AccurateFix;
@@ -71,20 +74,28 @@ export function observeFix(segment: Segment, fix: AccurateFix): Segment {
   return { ...segment, lastFix: fix, lastStationaryFix, movingSince: null };
 }
 
+/** A slow walker covers less in a few seconds than the position wanders, so the speed must agree. */
+function isLastFixNoise({ lastPoint, lastFix }: Segment): boolean {
+  const reportedSpeedMps = Math.max(lastPoint.speedMps ?? 0, lastFix.speedMps ?? 0);
+  return (
+    reportedSpeedMps <= DEFINITE_SPEED_MPS &&
+    computeImpliedSpeedMps(lastPoint, lastFix) > reportedSpeedMps * MAX_IMPLIED_SPEED_RATIO
+  );
+}
+
 export function isLastFixDue(segment: Segment): boolean {
   const { lastPoint, lastFix } = segment;
   const distanceM = computeDistanceM(lastPoint, lastFix);
   if (lastFix.speedMps === null) return distanceM >= getPointSpacingM(lastFix);
   if (!isMoving(segment)) return distanceM >= STATIONARY_RADIUS_M;
-  return (
-    distanceM >= getPointSpacingM(lastFix) || lastFix.t - lastPoint.t >= getPointIntervalMs(lastFix)
-  );
+  if (distanceM >= getPointSpacingM(lastFix)) return true;
+  return lastFix.t - lastPoint.t >= getPointIntervalMs(lastFix) && !isLastFixNoise(segment);
 }
 
 /** True when `nextFix` shows that the walker stopped or turned back at the segment's last fix. */
 export function isLastFixTurningPoint(segment: Segment, nextFix: AccurateFix): boolean {
   const { lastPoint, lastFix } = segment;
-  if (!isMoving(segment) || lastFix.t === lastPoint.t) return false;
+  if (!isMoving(segment) || lastFix.t === lastPoint.t || isLastFixNoise(segment)) return false;
   const hasTurnedBack = computeDistanceM(lastPoint, nextFix) < computeDistanceM(lastPoint, lastFix);
   // At a normal pace, storing each apparent reversal adds more noise than it recovers distance.
   return !hasMovingSpeed(nextFix) || (hasTurnedBack && !hasDefiniteSpeed(nextFix));

@@ -2,13 +2,7 @@
 import { computeDistanceM } from '@/lib/track/geodesy';
 import type { TrackPoint } from '@/lib/track/trackPoint';
 
-import {
-  confirmsJump,
-  exceedsSpeedLimit,
-  isJump,
-  isLargeJump,
-  type AccurateFix,
-} from './fixFilter';
+import { confirmsJump, exceedsSpeedLimit, isJump, type AccurateFix } from './fixFilter';
 import {
   createSegment,
   isLastFixDue,
@@ -88,12 +82,13 @@ export function filterJumps(
   let baseTrack = track;
   let confirmedJump: AccurateFix | null = null;
   if (pendingJump && confirmsJump(segment.lastFix, pendingJump, fix)) {
-    if (!segment.previousPoint && isLargeJump(segment.lastFix, pendingJump)) {
+    const isTooFast = exceedsSpeedLimit(segment.lastFix, pendingJump);
+    if (!segment.previousPoint && (isTooFast || !isJump(pendingJump, fix))) {
       // Two fixes agree against one point, which is often the position cached from an earlier day.
       const retractedTimes = [...track.retractedTimes, segment.lastPoint.t];
       baseTrack = { ...track, segment: null, retractedTimes };
       confirmedJump = pendingJump;
-    } else if (!exceedsSpeedLimit(segment.lastFix, pendingJump)) {
+    } else if (!isTooFast) {
       confirmedJump = pendingJump;
     }
   }

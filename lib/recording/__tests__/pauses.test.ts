@@ -136,6 +136,48 @@ describe('auto-pause', () => {
     expect(getState().status).toBe('paused');
   });
 
+  it('does not open for a slow walker whose reported speed is 0', async () => {
+    const { walker, stopAndLoadRoute } = await startTestWalk({ autoPause: true });
+
+    await walker.walk(600, { speedMps: 0.35, distortFix: () => ({ speedMps: 0 }) });
+
+    expect((await stopAndLoadRoute()).pauses).toEqual([]);
+  });
+
+  it.each([
+    ['after the pause opened', 90],
+    ['before the pause opened', 0],
+  ])('covers a rest indoors when usable fixes ceased %s', async (_, standS) => {
+    const { walker, stopAndLoadRoute } = await startTestWalk({ autoPause: true });
+    await walker.walk(60);
+    await walker.stand(standS);
+
+    await walker.stand(600, { batchSize: 5, distortFix: () => ({ accuracyM: 80 }) });
+    await walker.walk(60);
+
+    expectWithin((await stopAndLoadRoute()).route.pausedS, standS + 600, 2);
+  });
+
+  it('stays open through an hour with no fix, however far the walker went', async () => {
+    const { walker, stopAndLoadRoute } = await startTestWalk({ autoPause: true });
+    await walker.stand(90);
+
+    walker.generateFixes(3600);
+    await walker.walk(60);
+
+    expectWithin((await stopAndLoadRoute()).route.movingS, 60, 2);
+  });
+
+  it('does not open for a walk through a tunnel', async () => {
+    const { walker, stopAndLoadRoute } = await startTestWalk({ autoPause: true });
+    await walker.walk(60);
+
+    walker.generateFixes(120);
+    await walker.walk(60);
+
+    expect((await stopAndLoadRoute()).pauses).toEqual([]);
+  });
+
   it('is off by default', async () => {
     const { walker, stopAndLoadRoute } = await startTestWalk();
 

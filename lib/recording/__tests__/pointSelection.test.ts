@@ -11,6 +11,11 @@ function scatterPosition(fix: LocationFix, index: number) {
   return offsetPosition(fix, radiusM * Math.cos(index * 2.4), radiusM * Math.sin(index * 2.4));
 }
 
+/** Moves each fix up to 1.5 m from the path, in a direction that changes every second. */
+function jitterPosition(fix: LocationFix, index: number) {
+  return offsetPosition(fix, 1.5 * Math.sin(index * index), 1.5 * Math.cos(index * index * 0.7));
+}
+
 describe('fix acceptance', () => {
   it.each([
     ['exceeds 30', 30.1],
@@ -67,6 +72,28 @@ describe('fix acceptance', () => {
     const { route, points } = await stopAndLoadRoute();
     expectWithin(route.distanceM, 1680, 16.8);
     expect(computeDistanceM(points[0]!, fix)).toBeLessThan(5);
+  });
+
+  it('drops a first fix that is 100 m off', async () => {
+    const { walker, location, stopAndLoadRoute } = await startTestRecording();
+    const fix = walker.createFix();
+    await location.deliverFixes([{ ...fix, ...offsetPosition(fix, 0, 100) }]);
+
+    walker.generateFixes(4, { speedMps: 0 });
+    await walker.walk(101);
+
+    expectWithin((await stopAndLoadRoute()).route.distanceM, 140, 1);
+  });
+
+  it('keeps a walk whose fixes are each over 250 m apart', async () => {
+    const { walker, location, stopAndLoadRoute } = await startTestWalk();
+
+    for (let fixIndex = 0; fixIndex < 5; fixIndex++) {
+      await location.deliverFixes(walker.generateFixes(200).slice(-1));
+    }
+    await walker.walk(1);
+
+    expectWithin((await stopAndLoadRoute()).route.distanceM, 1400, 2);
   });
 
   describe.each([1, 2, 250, 499])('with the outlier at index %i', (outlierIndex) => {
@@ -165,6 +192,14 @@ describe('point selection', () => {
     }
 
     expectWithin((await stopAndLoadRoute()).route.distanceM, 300, 30);
+  });
+
+  it.each([0.5, 0.8])('does not count position noise at %p m/s as distance', async (speedMps) => {
+    const { walker, stopAndLoadRoute } = await startTestWalk();
+
+    await walker.walk(600, { speedMps, distortFix: jitterPosition });
+
+    expectWithin((await stopAndLoadRoute()).route.distanceM, 600 * speedMps, 60 * speedMps);
   });
 
   it.each([0, -1, null])('R5: follows a walk whose speed field is always %p', async (speedMps) => {
