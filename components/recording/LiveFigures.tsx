@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/components/services/useFormatter';
 import { StatisticsRow } from '@/components/ui/StatisticsRow';
 import { Text } from '@/components/ui/Text';
 import { formatTimer } from '@/lib/format/durations';
+import { MIN_TOUCH_TARGET } from '@/lib/theme/metrics';
 
 import { useLiveReadings } from './useLiveReadings';
 
@@ -29,6 +30,9 @@ export function LiveFigures({ distanceM, isPaused }: LiveFiguresProps): ReactEle
         color={isPaused ? 'onSurfaceSubtle' : 'onSurface'}
         align="center"
         maxFontSizeMultiplier={1}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.timer}
       >
         {formatTimer(elapsedS)}
       </Text>
@@ -42,3 +46,8 @@ export function LiveFigures({ distanceM, isPaused }: LiveFiguresProps): ReactEle
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves room for the back button, however many hours the walk lasts.
+  timer: { marginHorizontal: MIN_TOUCH_TARGET },
+});

@@ -1,14 +1,14 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { usePaywall } from '@/components/billing/PaywallProvider';
 import { useServices } from '@/components/services/servicesContext';
 import { Banner } from '@/components/ui/Banner';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { getMessageForCode } from '@/lib/errors/appError';
-import type { LocationProblem } from '@/lib/recording/locationService';
 import type { SignalQuality, UnfinishedRouteState } from '@/lib/recording/recorderState';
 
 import { LOCATION_PROBLEM_TEXT, requestLocationRemedy } from './locationProblems';
+import { useLocationPolling } from './useLocationPolling';
 
 interface RecordingBannersProps {
   state: UnfinishedRouteState;
@@ -18,25 +18,23 @@ interface RecordingBannersProps {
 /** Shows the most serious location problem, if there is one. */
 function LocationBanner({ state, signalQuality }: RecordingBannersProps): ReactElement | null {
   const services = useServices();
-  const { refreshLocation } = services.recorder;
   const { locationProblem } = state;
-  const remedy = useAsyncAction(async (problem: LocationProblem) => {
-    await requestLocationRemedy(services, problem);
-    await refreshLocation();
+  const remedy = useAsyncAction(async () => {
+    if (locationProblem && locationProblem !== 'startFailed') {
+      await requestLocationRemedy(services, locationProblem);
+    }
+    await services.recorder.refreshLocation();
   }, 'locationUnavailable');
 
   const hasNoSignal = signalQuality === 'lost' || signalQuality === 'notFound';
-  useEffect(() => {
-    // Android's quick settings switch location off without taking the app out of the foreground.
-    if (hasNoSignal) void refreshLocation();
-  }, [hasNoSignal, refreshLocation]);
+  useLocationPolling(hasNoSignal, locationProblem === 'servicesOff');
 
   if (locationProblem === 'startFailed' || (locationProblem && remedy.errorMessage)) {
     return (
       <Banner
         tone="error"
         message={getMessageForCode('locationUnavailable')}
-        action={{ label: 'Try again', onPress: refreshLocation }}
+        action={{ label: 'Try again', onPress: () => remedy.run() }}
       />
     );
   }
@@ -46,7 +44,7 @@ function LocationBanner({ state, signalQuality }: RecordingBannersProps): ReactE
         tone="warning"
         icon={LOCATION_PROBLEM_TEXT[locationProblem].icon}
         message={`${LOCATION_PROBLEM_TEXT[locationProblem].title}, so no path is drawn`}
-        action={{ label: 'Settings', onPress: () => remedy.run(locationProblem) }}
+        action={{ label: 'Settings', onPress: () => remedy.run() }}
       />
     );
   }
@@ -63,7 +61,7 @@ function LocationBanner({ state, signalQuality }: RecordingBannersProps): ReactE
       tone="warning"
       icon="phone-portrait-outline"
       message="Recording may stop when you leave the app"
-      action={{ label: 'Allow Always', onPress: () => remedy.run(locationProblem) }}
+      action={{ label: 'Allow Always', onPress: () => remedy.run() }}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { UnfinishedRouteState } from '@/lib/recording/recorderState';
@@ -11,18 +11,29 @@ import { useLiveReadings } from './useLiveReadings';
 
 interface RecordingHeaderProps extends Pick<ViewProps, 'onLayout'> {
   state: UnfinishedRouteState;
+  /** Banners scroll within it, since two at a large text size would reach under the panel. */
+  maxHeight: number;
 }
 
 /** What floats over the top of the live map. */
-export function RecordingHeader({ state, onLayout }: RecordingHeaderProps): ReactElement | null {
+export function RecordingHeader({
+  state,
+  maxHeight,
+  onLayout,
+}: RecordingHeaderProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   const readings = useLiveReadings();
   if (!readings) return null;
   return (
-    <View style={[styles.header, { paddingTop: insets.top + SPACING.md }]} onLayout={onLayout}>
+    <View
+      style={[styles.header, { maxHeight, paddingTop: insets.top + SPACING.md }]}
+      onLayout={onLayout}
+    >
       <StatusPills state={state} readings={readings} />
       {state.status !== 'stopped' && (
-        <RecordingBanners state={state} signalQuality={readings.signalQuality} />
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.banners}>
+          <RecordingBanners state={state} signalQuality={readings.signalQuality} />
+        </ScrollView>
       )}
     </View>
   );
@@ -37,4 +48,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  banners: { gap: SPACING.sm },
 });

@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/components/ui/theme';
 import { showToast } from '@/components/ui/Toast';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { getUserMessage } from '@/lib/errors/appError';
-import type { UnfinishedRouteState } from '@/lib/recording/recorderState';
+import { isActiveStatus, type UnfinishedRouteState } from '@/lib/recording/recorderState';
 
 import { LiveMap } from './LiveMap';
 import { canLocate } from './locationProblems';
@@ -30,8 +30,8 @@ const Recording = memo(function Recording({
   const [openSheet, setOpenSheet] = useState<'add' | 'stop' | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
-  const mapHeight = useWindowDimensions().height - headerHeight - panelHeight;
-  const isActive = state.status === 'recording' || state.status === 'paused';
+  const heightAbovePanel = useWindowDimensions().height - panelHeight;
+  const isActive = isActiveStatus(state.status);
   useKeepAwake(useIsInFront() && isActive);
   useAnnouncement(getStatusLabel(state));
   useNavigationHold(openSheet === 'add');
@@ -54,11 +54,12 @@ const Recording = memo(function Recording({
       {!state.position && panelHeight > 0 && (
         <NoPositionHint
           canLocate={canLocate(state)}
-          frame={{ top: headerHeight, height: mapHeight }}
+          frame={{ top: headerHeight, height: heightAbovePanel - headerHeight }}
         />
       )}
       <RecordingHeader
         state={state}
+        maxHeight={heightAbovePanel}
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
       />
       <RecordingPanel

@@ -8,7 +8,6 @@ import { RouteStatistics } from '@/components/report/RouteStatistics';
 import type { RouteDetails } from '@/components/routeDetails/RouteLoader';
 import { RouteTextFields, useRouteTextForm } from '@/components/routes/RouteTextFields';
 import { useServices } from '@/components/services/servicesContext';
-import { useSettings } from '@/components/services/useSettings';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -21,6 +20,7 @@ import type { RouteText } from '@/lib/routes/routeText';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { RoutePreview } from './RoutePreview';
+import { TimeLimitBanner } from './TimeLimitBanner';
 
 interface SaveRouteFormProps {
   details: RouteDetails;
@@ -30,7 +30,6 @@ interface SaveRouteFormProps {
 export function SaveRouteForm({ details, hasReachedTimeLimit }: SaveRouteFormProps): ReactElement {
   const { route } = details;
   const { recorder } = useServices();
-  const { fullUnlocked } = useSettings();
   const { requestUnlock } = usePaywall();
   const form = useRouteTextForm(route);
   const { validText } = form;
@@ -54,16 +53,7 @@ export function SaveRouteForm({ details, hasReachedTimeLimit }: SaveRouteFormPro
         <Text role="heading" variant="pageTitle">
           Save route
         </Text>
-        {hasReachedTimeLimit && (
-          <Banner
-            tone="primary"
-            icon="time-outline"
-            message="Recording stopped at the free limit of 20 minutes. Your walk is safe."
-            action={
-              fullUnlocked ? undefined : { label: 'Unlock', onPress: () => requestUnlock('time') }
-            }
-          />
-        )}
+        {hasReachedTimeLimit && <TimeLimitBanner />}
         <RoutePreview {...details} />
         <RouteStatistics route={route} />
         <AutoAddedPhotosReview routeId={route.id} />

@@ -13,7 +13,13 @@ export function useLastRouteState(): UnfinishedRouteState | null {
   const state = useRecorderState();
   const isInBackground = useLifecycleState() === 'background';
   const [lastState, setLastState] = useState<UnfinishedRouteState | null>(null);
-  if (state.status === 'idle' || (isInBackground && lastState)) return lastState;
+  if (state.status === 'idle') {
+    // The watch may have stopped and saved the route while the app was in the background.
+    if (lastState && lastState.status !== 'stopped')
+      setLastState({ ...lastState, status: 'stopped' });
+    return lastState;
+  }
+  if (isInBackground && lastState) return lastState;
   if (state !== lastState) setLastState(state);
   return state;
 }

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { useServices } from '@/components/services/servicesContext';
 import { useHasOpenSheet } from '@/components/ui/Sheet';
-import type { RecorderState } from '@/lib/recording/recorderState';
+import { isActiveStatus, type RecorderState } from '@/lib/recording/recorderState';
 
 import { useRecorderStatus } from './useRecorderState';
 
@@ -27,9 +27,11 @@ function navigateForState(state: RecorderState, pathname: string): void {
     else if (pathname !== '/save-route') router.push('/save-route');
     return;
   }
-  const isActive = state.status === 'recording' || state.status === 'paused';
-  const isScreenObsolete = pathname === '/save-route' || (pathname === '/recording' && !isActive);
-  if (!isScreenObsolete) return;
+  if (isActiveStatus(state.status)) {
+    if (pathname === '/save-route') router.replace('/recording');
+    return;
+  }
+  if (pathname !== '/save-route' && pathname !== '/recording') return;
   router.dismissTo('/');
   if (state.status === 'idle' && state.savedRouteId) router.push(`/route/${state.savedRouteId}`);
 }
@@ -50,7 +52,7 @@ export function useRecordingNavigation(): void {
     if (!isHeld && !hasOpenSheet) navigateForState(recorder.store.getState(), pathname);
   }, [recorder, status, pathname, isHeld, hasOpenSheet]);
 
-  const isActive = status === 'recording' || status === 'paused';
+  const isActive = isActiveStatus(status);
   useEffect(() => {
     if (!isActive) return undefined;
     const interval = setInterval(recorder.checkTime, TIME_CHECK_INTERVAL_MS);

@@ -30,6 +30,13 @@ async function walkInBackground(page: Page, durationS: number) {
   await page.evaluate(() => ambleline.device.lifecycle.setState('active'));
 }
 
+function advanceClock(page: Page, durationMs: number) {
+  return page.evaluate((offsetMs) => {
+    const { previewState } = ambleline;
+    previewState.setState({ clockOffsetMs: previewState.getState().clockOffsetMs + offsetMs });
+  }, durationMs);
+}
+
 function setGpsQuality(page: Page, gpsQuality: 'good' | 'weak' | 'lost') {
   return page.evaluate(
     (quality) => ambleline.previewState.setState({ gpsQuality: quality }),
@@ -87,11 +94,7 @@ test('Recording and Save Route', async ({ page }) => {
 
   await setGpsQuality(page, 'good');
   await walkInBackground(page, 300);
-  await page.evaluate(() =>
-    ambleline.previewState.setState(({ clockOffsetMs }) => ({
-      clockOffsetMs: clockOffsetMs + 3_000_000,
-    })),
-  );
+  await advanceClock(page, 3_000_000);
   await walkInBackground(page, 10);
   await pressButton(page, 'Pause');
   await takeScreenshot(page, 'recording-paused');
@@ -125,9 +128,20 @@ test('Recording on the free tier', async ({ page }) => {
   await walkInBackground(page, 880);
   await takeScreenshot(page, 'recording-limit-warning');
 
+  await setLocationAccess(page, { background: 'denied' });
+  await pressButton(page, 'Pause');
+  await takeScreenshot(page, 'recording-two-banners');
+
   await walkInBackground(page, 120);
   await page.getByRole('textbox', { name: 'Title' }).waitFor();
   await takeScreenshot(page, 'save-route-free-limit');
+
+  await page.evaluate(() => ambleline.device.billingService.setState('purchased'));
+  await page.getByRole('button', { name: 'Keep walking' }).waitFor();
+  await takeScreenshot(page, 'save-route-limit-lifted');
+  await pressButton(page, 'Keep walking');
+  await advanceClock(page, 28 * 3_600_000);
+  await takeScreenshot(page, 'recording-second-day');
 });
 
 test('Recording without location', async ({ page }) => {

@@ -7,7 +7,7 @@ import type { DeviceLocale } from '@/lib/device/deviceLocale';
 import type { Haptics } from '@/lib/device/haptics';
 import { commitJournalChange, type Journal } from '@/lib/journal/journal';
 import { deleteRoute } from '@/lib/routes/routeDeletion';
-import { insertRoute } from '@/lib/routes/routeQueries';
+import { insertRoute, updateRoute } from '@/lib/routes/routeQueries';
 import type { RouteText } from '@/lib/routes/routeText';
 import type { SettingsService } from '@/lib/settings/settings';
 
@@ -28,18 +28,13 @@ import {
   finishInterruptedSession,
   isCheckpointDue,
   pauseSession,
+  reopenSession,
   resumeInterruptedSession,
   resumeSession,
   type Session,
 } from './session';
 import { createSessionController } from './sessionController';
-import {
-  deleteSession,
-  getLastStoredAt,
-  loadSession,
-  patchRoute,
-  writeSession,
-} from './sessionQueries';
+import { deleteSession, getLastStoredAt, loadSession, writeSession } from './sessionQueries';
 
 export interface RecorderDependencies {
   journal: Journal;
@@ -60,7 +55,7 @@ export interface Recorder {
   /** Rejects with `routeLimitReached` when the free tier has no room for another route. */
   start(): Promise<boolean>;
   pause(source: 'manual' | 'watch'): Promise<boolean>;
-  /** Closes a pause, or continues an interrupted route. */
+  /** Closes a pause, or continues a route that was interrupted or whose time limit has been lifted. */
   resume(): Promise<boolean>;
   /** Ends the route now, or an interrupted route at its last point or attachment. */
   stop(): Promise<boolean>;
@@ -76,8 +71,6 @@ export interface Recorder {
   refreshLocation(): Promise<void>;
   /** Null when idle. */
   getLiveReadings(): LiveReadings | null;
-  /** Moving plus paused seconds. 0 when idle. */
-  getElapsedS(): number;
   /** For a stopped route, the stamp of its end. Throws when idle. */
   getCurrentStamp(): AttachmentStamp;
 }
@@ -152,10 +145,16 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
   }
 
   async function resume(): Promise<boolean> {
-    const session = getSessionIf('interrupted');
+    const session = getSessionIf('interrupted', 'stopped');
     if (!session) return applyCommand(resumeSession);
-    const lastStoredAt = await getLastStoredAt(database, session);
-    const resumedSession = resumeInterruptedSession(session, lastStoredAt, clock.getTimeMs());
+    const resumedSession = session.end
+      ? reopenSession(session, settings.store.getState(), clock.getTimeMs())
+      : resumeInterruptedSession(
+          session,
+          await getLastStoredAt(database, session.routeId),
+          clock.getTimeMs(),
+        );
+    if (!resumedSession) return false;
     await commitSession(controller.updateToPresent(resumedSession));
     await synchronizeLocationUpdates();
     return true;
@@ -163,11 +162,11 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
 
   async function stop(): Promise<boolean> {
     const session = getSessionIf('interrupted');
-    if (!session)
+    if (!session) {
       return applyCommand((active) => endSession(active, active.clock.observedAt, 'user'));
-    await commitSession(
-      finishInterruptedSession(session, await getLastStoredAt(database, session)),
-    );
+    }
+    const lastStoredAt = await getLastStoredAt(database, session.routeId);
+    await commitSession(finishInterruptedSession(session, lastStoredAt));
     return true;
   }
 
@@ -179,7 +178,7 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
     await scanLibraryPhotos(session);
     await commitJournalChange(journal, async (transaction) => {
       const updatedAt = clock.getTimeMs();
-      await patchRoute(transaction, session.routeId, { ...text, status: 'saved', updatedAt });
+      await updateRoute(transaction, session.routeId, { ...text, status: 'saved', updatedAt });
       await deleteSession(transaction, session.routeId);
     });
     controller.clearSession(session.routeId);
@@ -211,8 +210,9 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
     const session = getActiveSession();
     if (!session) return;
     const hasTierChanged = applyTier(session, settings.store.getState()) !== session;
-    if (hasTierChanged || isCheckpointDue(session, clock.getTimeMs()))
+    if (hasTierChanged || isCheckpointDue(session, clock.getTimeMs())) {
       await commitProgress(session);
+    }
   }
 
   async function handleForeground(): Promise<void> {
@@ -253,7 +253,6 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
     checkTime: () => enqueue(checkTime),
     refreshLocation: () => enqueue(synchronizeLocationUpdates),
     getLiveReadings,
-    getElapsedS: () => getLiveReadings()?.elapsedS ?? 0,
     getCurrentStamp() {
       const session = getSession();
       if (!session) throw new Error('Cannot create a stamp: the recorder status is idle');

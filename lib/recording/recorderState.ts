@@ -44,6 +44,11 @@ export interface IdleState {
 
 export type RecorderState = IdleState | UnfinishedRouteState;
 
+/** True while time is counted: between Start and Stop, unless the route is interrupted. */
+export function isActiveStatus(status: RecorderState['status']): boolean {
+  return status === 'recording' || status === 'paused';
+}
+
 /** `notFound`: no usable fix has arrived a minute after Start. `lost`: fixes came, then ceased. */
 export type SignalQuality = 'waiting' | 'notFound' | 'good' | 'weak' | 'lost';
 

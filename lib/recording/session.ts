@@ -97,15 +97,31 @@ export function resumeSession(session: Session): Session | null {
 /** Counts the time for which the app was dead, since its last write of any kind, as a pause. */
 export function resumeInterruptedSession(
   session: Session,
-  lastStoredAt: number,
+  lastStoredAt: number | null,
   clockTimeMs: number,
 ): Session {
   const clock = observeClock(session.clock, clockTimeMs);
-  const lastActiveAt = Math.max(session.clock.observedAt, lastStoredAt);
+  const lastActiveAt = Math.max(session.clock.observedAt, lastStoredAt ?? -Infinity);
   const openPauses = getOpenPause(session.pauses)
     ? session.pauses
     : openPauseInterval(session.pauses, Math.min(lastActiveAt, clock.observedAt), 'auto');
   return { ...session, clock, pauses: closePauseInterval(openPauses, clock.observedAt) };
+}
+
+/**
+ * Continues a route that the time limit ended, with the time since then as a pause. Returns null
+ * for any other route, and for as long as `settings` has a limit.
+ */
+export function reopenSession(
+  session: Session,
+  settings: Settings,
+  clockTimeMs: number,
+): Session | null {
+  if (session.end?.reason !== 'timeLimit' || getRecordingLimitMs(settings) !== null) return null;
+  const clock = observeClock(session.clock, clockTimeMs);
+  const openPauses = openPauseInterval(session.pauses, session.end.endedAt, 'auto');
+  const pauses = closePauseInterval(openPauses, clock.observedAt);
+  return { ...applyTier(session, settings), clock, pauses, end: null };
 }
 
 export function endSession(session: Session, endedAt: number, reason: StopReason): Session {
@@ -117,9 +133,9 @@ export function endSession(session: Session, endedAt: number, reason: StopReason
   };
 }
 
-/** Ends the route at its last point, or at `lastStoredAt` when a stored row is later than that. */
-export function finishInterruptedSession(session: Session, lastStoredAt: number): Session {
+/** Ends the route at its last point or attachment, or at its last write when it has neither. */
+export function finishInterruptedSession(session: Session, lastStoredAt: number | null): Session {
   const lastPointAt = endSegment(session.track).newPoints.at(-1)?.t ?? session.startedAt;
-  const endedAt = Math.min(Math.max(lastPointAt, lastStoredAt), session.limitAt ?? Infinity);
-  return endSession(session, endedAt, 'interruption');
+  const lastActiveAt = Math.max(lastPointAt, lastStoredAt ?? session.clock.observedAt);
+  return endSession(session, Math.min(lastActiveAt, session.limitAt ?? Infinity), 'interruption');
 }

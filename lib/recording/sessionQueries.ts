@@ -1,8 +1,6 @@
 import type { SqlReader, SqlWriter } from '@/lib/database/sqlConnection';
 import { selectFirst } from '@/lib/database/statements';
-import { AppError } from '@/lib/errors/appError';
-import type { Route } from '@/lib/routes/route';
-import { getRoute, updateRoute } from '@/lib/routes/routeQueries';
+import { updateRoute } from '@/lib/routes/routeQueries';
 import { computeRouteTotals } from '@/lib/routes/routeTotals';
 import {
   insertPauseIntervals,
@@ -38,6 +36,7 @@ export async function writeSession(
   }
   if (session.pauses !== previous?.pauses) await writePauses(transaction, session);
   if (end) await writeTotals(transaction, session, end.endedAt);
+  else if (previous?.end) await updateRoute(transaction, routeId, { endedAt: null });
 
   const { pauses, ...state } = {
     ...session,
@@ -66,28 +65,15 @@ async function writeTotals(
 ): Promise<void> {
   const points = await listTrackPoints(transaction, routeId);
   const totals = computeRouteTotals({ startedAt, endedAt }, points, pauses);
-  await patchRoute(transaction, routeId, { ...totals, endedAt, updatedAt: endedAt });
-}
-
-export async function patchRoute(
-  transaction: SqlWriter,
-  routeId: string,
-  changes: Partial<Route>,
-): Promise<void> {
-  const route = await getRoute(transaction, routeId);
-  if (!route) throw new AppError('routeNotFound', `No route has id ${routeId}`);
-  await updateRoute(transaction, { ...route, ...changes });
+  await updateRoute(transaction, routeId, { ...totals, endedAt, updatedAt: endedAt });
 }
 
 export function deleteSession(transaction: SqlWriter, routeId: string): Promise<void> {
   return transaction.run('DELETE FROM recorder_state WHERE route_id = ?', [routeId]);
 }
 
-/** Returns the time of the route's last point or attachment, or its start when it has neither. */
-export async function getLastStoredAt(
-  reader: SqlReader,
-  { routeId, startedAt }: Session,
-): Promise<number> {
+/** Returns the time of the route's last point or attachment, or null when it has neither. */
+export async function getLastStoredAt(reader: SqlReader, routeId: string): Promise<number | null> {
   const row = await selectFirst<{ t: number | null }>(
     reader,
     `SELECT max(t) AS t FROM (
@@ -96,5 +82,5 @@ export async function getLastStoredAt(
      )`,
     [routeId, routeId],
   );
-  return Math.max(startedAt, row?.t ?? startedAt);
+  return row?.t ?? null;
 }

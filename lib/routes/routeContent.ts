@@ -1,7 +1,6 @@
 import type { Attachment } from '@/lib/attachments/attachment';
 import { insertAttachments, listAttachments } from '@/lib/attachments/attachmentQueries';
 import type { SqlReader, SqlWriter } from '@/lib/database/sqlConnection';
-import { AppError } from '@/lib/errors/appError';
 import type { PauseInterval, TrackPoint } from '@/lib/track/trackPoint';
 import {
   insertPauseIntervals,
@@ -11,7 +10,7 @@ import {
 } from '@/lib/track/trackQueries';
 
 import type { Route } from './route';
-import { getRoute, insertRoute } from './routeQueries';
+import { insertRoute, requireRoute } from './routeQueries';
 
 /** A route with every row that belongs to it. */
 export interface RouteContent {
@@ -22,10 +21,8 @@ export interface RouteContent {
 }
 
 export async function loadRouteContent(reader: SqlReader, routeId: string): Promise<RouteContent> {
-  const route = await getRoute(reader, routeId);
-  if (!route) throw new AppError('routeNotFound', `No route has id ${routeId}`);
   return {
-    route,
+    route: await requireRoute(reader, routeId),
     points: await listTrackPoints(reader, routeId),
     pauses: await listPauseIntervals(reader, routeId),
     attachments: await listAttachments(reader, routeId),

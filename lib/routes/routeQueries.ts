@@ -1,5 +1,6 @@
 import type { SqlReader, SqlValue, SqlWriter } from '@/lib/database/sqlConnection';
 import { insertRows, selectFirst } from '@/lib/database/statements';
+import { AppError } from '@/lib/errors/appError';
 
 import type { Route } from './route';
 import { normalizeSearchText } from './searchText';
@@ -42,6 +43,12 @@ export function getRoute(reader: SqlReader, routeId: string): Promise<Route | nu
   return selectFirst(reader, `SELECT ${ROUTE_COLUMNS} FROM routes WHERE id = ?`, [routeId]);
 }
 
+export async function requireRoute(reader: SqlReader, routeId: string): Promise<Route> {
+  const route = await getRoute(reader, routeId);
+  if (!route) throw new AppError('routeNotFound', `No route has id ${routeId}`);
+  return route;
+}
+
 /** Returns the route that is being recorded or awaits Save Route. At most one exists. */
 export function getUnfinishedRoute(reader: SqlReader): Promise<Route | null> {
   return selectFirst(
@@ -62,12 +69,17 @@ export function insertRoute(transaction: SqlWriter, route: Route): Promise<void>
   return insertRows(transaction, 'routes', [{ id: route.id, ...convertToColumns(route) }]);
 }
 
-export function updateRoute(transaction: SqlWriter, route: Route): Promise<void> {
-  const columns = convertToColumns(route);
+/** Rejects with `routeNotFound` when no route has `routeId`. */
+export async function updateRoute(
+  transaction: SqlWriter,
+  routeId: string,
+  changes: Partial<Route>,
+): Promise<void> {
+  const columns = convertToColumns({ ...(await requireRoute(transaction, routeId)), ...changes });
   const assignments = Object.keys(columns).map((columnName) => `${columnName} = ?`);
-  return transaction.run(`UPDATE routes SET ${assignments.join(', ')} WHERE id = ?`, [
+  await transaction.run(`UPDATE routes SET ${assignments.join(', ')} WHERE id = ?`, [
     ...Object.values(columns),
-    route.id,
+    routeId,
   ]);
 }
 

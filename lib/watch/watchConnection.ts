@@ -21,7 +21,7 @@ function getWatchState({ journal, settings, recorder }: WatchDependencies): Watc
     ...shared,
     status: state.status,
     routeId: state.routeId,
-    elapsed: recorder.getElapsedS(),
+    elapsed: recorder.getLiveReadings()?.elapsedS ?? 0,
     distance: state.distanceM,
   };
 }

@@ -7,7 +7,7 @@ import {
   startRecordingOnScreen,
   startWalkOnScreen,
 } from '@/test/helpers/recordingScreens';
-import { press } from '@/test/helpers/renderApp';
+import { press, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 
 const FREE_TIER = { fullUnlocked: false };
@@ -63,6 +63,19 @@ describe('GPS', () => {
     device.clock.advanceTime(30_000);
 
     expect(await screen.findByText(/^Location is switched off/)).toBeOnTheScreen();
+  });
+
+  it('starts the updates when location is switched on without leaving the app', async () => {
+    const device = await createTestDevice();
+    device.location.access.areServicesEnabled = false;
+    await renderApp(device);
+    await press('Start');
+    await press('Walk without a path');
+
+    device.location.access.areServicesEnabled = true;
+
+    await screen.findByText('Waiting for GPS', {}, { timeout: 5000 });
+    expect(device.location.isUpdating).toBe(true);
   });
 
   it('removes the "while using" banner once Always is allowed', async () => {
@@ -137,6 +150,19 @@ describe('the free tier', () => {
     expect(screen.queryByText(/ left$/)).toBeNull();
   });
 
+  it('offers to keep walking when the limit passed during the purchase', async () => {
+    const { walker } = await startWalkOnScreen(await createTestDevice(FREE_TIER));
+    await walker.walk(19 * 60, { batchSize: 570 });
+    await press('Unlock');
+    await walker.walk(120, { batchSize: 120 });
+    await press(/^Buy · /);
+    await press('Continue');
+
+    await press('Keep walking');
+
+    expect(await screen.findByLabelText('Elapsed time: 21:00')).toBeOnTheScreen();
+  });
+
   it('stops at the limit with no fix arriving', async () => {
     const device = await createTestDevice(FREE_TIER);
     await startRecordingOnScreen(device);
@@ -197,6 +223,19 @@ describe('navigation', () => {
 
     expect(await screen.findByText('A heron')).toBeOnTheScreen();
   });
+
+  it('offers a closing note in an Add menu that was open when the watch ended the walk', async () => {
+    const device = await createTestDevice();
+    const { services } = await startWalkOnScreen(device);
+    await press('Add');
+    await setLifecycleState(device, 'background');
+    await act(() => services.recorder.stopAndSave());
+    await setLifecycleState(device, 'active');
+
+    await press(/^Note/);
+
+    expect(await screen.findByText('At the end of your walk')).toBeOnTheScreen();
+  });
 });
 
 describe('the screen stays awake', () => {
@@ -206,6 +245,17 @@ describe('the screen stays awake', () => {
     await startWalkOnScreen(device);
 
     expect(device.keepAwake.isActive).toBe(true);
+  });
+
+  it('no longer while the app lock covers it', async () => {
+    const device = await createTestDevice({ appLock: true });
+    await startWalkOnScreen(device);
+    device.authenticator.result = 'cancelled';
+
+    await setLifecycleState(device, 'background');
+    await setLifecycleState(device, 'active');
+
+    expect(device.keepAwake.isActive).toBe(false);
   });
 
   it('no longer once the user has gone back to Routes', async () => {

@@ -45,7 +45,7 @@ describe('loadInsights', () => {
     const { database } = (await createJournalWithWalks([{ moods: ['😌'] }])).journal;
     const route = (await getRoute(database, 'walk-0'))!;
     await database.runTransaction((transaction) =>
-      updateRoute(transaction, { ...route, status: 'paused' }),
+      updateRoute(transaction, route.id, { status: 'paused' }),
     );
 
     expect(await loadInsights(database, JANUARY)).toMatchObject({ walks: [], moodCounts: [] });

@@ -112,6 +112,41 @@ describe('the time limit', () => {
   });
 });
 
+describe('a route that the time limit stopped', () => {
+  async function stopAtLimit() {
+    const context = await startTestWalk(FREE_TIER);
+    await context.walker.walk(23 * 60, { batchSize: 60 });
+    return context;
+  }
+
+  it('cannot be resumed on the free tier', async () => {
+    const { recorder } = await stopAtLimit();
+
+    expect(await recorder.resume()).toBe(false);
+  });
+
+  it('resumes after a purchase, with the time in between as a pause', async () => {
+    const { recorder, settings, walker, stopAndLoadRoute } = await stopAtLimit();
+    await settings.updateSettings({ fullUnlocked: true });
+
+    await recorder.resume();
+    await walker.walk(101);
+
+    const { route } = await stopAndLoadRoute();
+    expect(route).toMatchObject({ pausedS: 180, movingS: 1301 });
+    expect(route.distanceM).toBeCloseTo(1300 * 1.4, 0);
+  });
+
+  it('has no endedAt once it has resumed', async () => {
+    const { recorder, settings, loadRoute } = await stopAtLimit();
+    await settings.updateSettings({ fullUnlocked: true });
+
+    await recorder.resume();
+
+    expect((await loadRoute()).route.endedAt).toBeNull();
+  });
+});
+
 describe('the route limit', () => {
   it('refuses to start a second route', async () => {
     const { recorder, journal } = await createTestRecorder(FREE_TIER);

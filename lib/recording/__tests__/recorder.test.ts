@@ -33,6 +33,13 @@ describe('commands', () => {
     expect(await recorder.resume()).toBe(false);
   });
 
+  it('ignores Resume after Stop', async () => {
+    const { recorder } = await startTestWalk();
+    await recorder.stop();
+
+    expect(await recorder.resume()).toBe(false);
+  });
+
   it('stores the status paused for a paused route', async () => {
     const { recorder, loadRoute } = await startTestWalk();
 

@@ -3,6 +3,7 @@ import { insertAttachments } from '@/lib/attachments/attachmentQueries';
 import {
   createTestRecorder,
   expectWithin,
+  startTestRecording,
   startTestWalk,
   type TestRecorder,
 } from '@/test/helpers/testRecorder';
@@ -145,6 +146,18 @@ describe('an interrupted route', () => {
     const context = await startTestWalk();
     context.clock.advanceTime(3 * MINUTE_MS);
     await insertNote(context);
+    context.clock.advanceTime(60 * MINUTE_MS);
+    await context.relaunchRecorder();
+
+    const { route } = await context.stopAndLoadRoute();
+
+    expect(route.endedAt).toBe(route.startedAt + 3 * MINUTE_MS);
+  });
+
+  it('finishes at its last write when it has no point and no attachment', async () => {
+    const context = await startTestRecording();
+    context.clock.advanceTime(3 * MINUTE_MS);
+    await context.recorder.checkTime();
     context.clock.advanceTime(60 * MINUTE_MS);
     await context.relaunchRecorder();
 

@@ -51,7 +51,7 @@ describe('route time', () => {
     await recorder.checkTime();
     clock.advanceTime(MINUTE_MS);
 
-    expect(recorder.getElapsedS()).toBe(120);
+    expect(recorder.getLiveReadings()?.elapsedS).toBe(120);
   });
 
   it('keeps the times of a backlog that is delivered minutes late', async () => {

@@ -77,7 +77,7 @@ describe('deleteAllSavedRoutes', () => {
     await insertRouteWithPhoto(journal, 'saved');
     const activeRoute = await insertRouteWithPhoto(journal, 'active');
     await journal.database.runTransaction((transaction) =>
-      updateRoute(transaction, { ...activeRoute, status: 'recording', endedAt: null }),
+      updateRoute(transaction, activeRoute.id, { status: 'recording', endedAt: null }),
     );
 
     await deleteAllSavedRoutes(journal);
