@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { FreeTierNotice } from '@/components/billing/FreeTierNotice';
 import { RecordingBar } from '@/components/recording/RecordingBar';
 import { StartButton } from '@/components/recording/StartButton';
+import { useRecorderStatus } from '@/components/recording/useRecorderState';
 import { useServices } from '@/components/services/servicesContext';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -20,11 +20,8 @@ import { RouteList } from './RouteList';
 import { useRoutePages } from './useRoutePages';
 
 export function RoutesScreen(): ReactElement {
-  const {
-    journal: { database },
-    recorder,
-  } = useServices();
-  const isIdle = useStore(recorder.store, ({ status }) => status === 'idle');
+  const { database } = useServices().journal;
+  const isIdle = useRecorderStatus() === 'idle';
   const { query, loadNextPage } = useRoutePages(
     useCallback((request: PageRequest) => listRoutesByMonth(database, request), [database]),
   );
@@ -64,7 +61,7 @@ export function RoutesScreen(): ReactElement {
             <EmptyState
               illustration={<EmptyRoutesIllustration />}
               title="No routes yet"
-              message={'Take a walk and note how it feels.\nIt stays on this phone.'}
+              message="Take a walk and note how it feels. It stays on this phone."
             />
           ) : (
             <QueryFallback query={query} />

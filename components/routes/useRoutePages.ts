@@ -7,6 +7,11 @@ import { getUserMessage } from '@/lib/errors/appError';
 import type { Route } from '@/lib/routes/route';
 import { ROUTE_PAGE_SIZE, type PageRequest } from '@/lib/routes/routeList';
 
+interface LoadedPages<Entry> {
+  entries: Entry[];
+  hasNextPage: boolean;
+}
+
 interface RoutePages<Entry> {
   query: QueryState<Entry[]>;
   loadNextPage(): Promise<void>;
@@ -21,20 +26,31 @@ export function useRoutePages<Entry extends Route>(
 ): RoutePages<Entry> {
   const reloadLimitRef = useRef(ROUTE_PAGE_SIZE);
   const query = useJournalQuery(
-    useCallback(() => loadPage({ limit: reloadLimitRef.current }), [loadPage]),
+    useCallback(async (): Promise<LoadedPages<Entry>> => {
+      const limit = reloadLimitRef.current;
+      const entries = await loadPage({ limit });
+      return { entries, hasNextPage: entries.length === limit };
+    }, [loadPage]),
   );
-  const [extension, setExtension] = useState<{ base: Entry[]; entries: Entry[] } | null>(null);
+  const [extension, setExtension] = useState<{
+    base: LoadedPages<Entry>;
+    pages: LoadedPages<Entry>;
+  } | null>(null);
 
   if (query.status !== 'ready') return { query, loadNextPage: async () => {} };
   const base = query.data;
-  const entries = extension?.base === base ? extension.entries : base;
+  const { entries, hasNextPage } = extension?.base === base ? extension.pages : base;
 
   async function loadNextPage(): Promise<void> {
-    if (entries.length < reloadLimitRef.current) return;
+    if (!hasNextPage) return;
     try {
       const page = await loadPage({ after: entries.at(-1), limit: ROUTE_PAGE_SIZE });
       reloadLimitRef.current = entries.length + ROUTE_PAGE_SIZE;
-      setExtension({ base, entries: [...entries, ...page] });
+      const pages = {
+        entries: [...entries, ...page],
+        hasNextPage: page.length === ROUTE_PAGE_SIZE,
+      };
+      setExtension({ base, pages });
     } catch (error) {
       showToast(getUserMessage(error, 'readFailed'), 'error');
     }

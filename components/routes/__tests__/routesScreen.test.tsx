@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { setLifecycleState } from '@/test/helpers/recordingScreens';
 import { flushPendingWork, press, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
@@ -33,6 +34,16 @@ describe('Routes', () => {
         name: 'Canal, Yesterday · 0.84 km · 10 min, mostly Calm',
       }),
     ).toBeOnTheScreen();
+  });
+
+  it('dates its routes anew when the app returns on a later day', async () => {
+    const device = await renderTwoRoutes();
+    await setLifecycleState(device, 'background');
+
+    device.clock.advanceTime(24 * 3_600_000);
+    await setLifecycleState(device, 'active');
+
+    expect(screen.getByRole('button', { name: /^Canal, Sat/ })).toBeOnTheScreen();
   });
 
   it('groups earlier routes under their month', async () => {
