@@ -36,12 +36,12 @@ export function createAppLock({
   }));
   let isAuthenticating = false;
 
-  lifecycle.onChange((state) => {
+  function lockIfInBackground(): void {
     // Android's passcode prompt is another activity, so it puts the app in the background.
-    if (state === 'background' && !isAuthenticating && settings.store.getState().appLock) {
-      store.setState({ isLocked: true, lastFailure: null });
-    }
-  });
+    if (isAuthenticating || lifecycle.getState() !== 'background') return;
+    if (settings.store.getState().appLock) store.setState({ isLocked: true, lastFailure: null });
+  }
+  lifecycle.onChange(lockIfInBackground);
 
   async function authenticate(promptMessage: string): Promise<AuthenticationResult> {
     isAuthenticating = true;
@@ -67,7 +67,10 @@ export function createAppLock({
       const result = await authenticate(isEnabled ? 'Turn on app lock' : 'Turn off app lock');
       // Removing the phone's passcode took that passcode, and leaves nothing to ask for.
       const isAuthorized = result === 'success' || (result === 'noPasscode' && !isEnabled);
-      if (!isAuthorized) return result;
+      if (!isAuthorized) {
+        lockIfInBackground();
+        return result;
+      }
       await settings.updateSettings({ appLock: isEnabled });
       store.setState({ isLocked: false, lastFailure: null });
       return 'success';

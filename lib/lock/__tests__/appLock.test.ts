@@ -6,6 +6,12 @@ async function launchAppLock({ isEnabled }) {
   return { ...device, appLock, settings, isLocked: () => appLock.store.getState().isLocked };
 }
 
+async function launchUnlockedAppLock() {
+  const context = await launchAppLock({ isEnabled: true });
+  await context.appLock.unlock();
+  return context;
+}
+
 describe('the app lock', () => {
   it.each([true, false])(
     'has isLocked %s at launch when the setting has that value',
@@ -32,8 +38,7 @@ describe('the app lock', () => {
     ['background', true],
     ['inactive', false],
   ])('in lifecycle state %s has isLocked %s', async (state, expectedIsLocked) => {
-    const { appLock, lifecycle, isLocked } = await launchAppLock({ isEnabled: true });
-    await appLock.unlock();
+    const { lifecycle, isLocked } = await launchUnlockedAppLock();
 
     lifecycle.setState(state);
 
@@ -41,10 +46,20 @@ describe('the app lock', () => {
   });
 
   it('does not lock when its own prompt puts the app in the background', async () => {
-    const { appLock, authenticator, lifecycle, isLocked } = await launchAppLock({
-      isEnabled: true,
-    });
-    await appLock.unlock();
+    const { appLock, authenticator, lifecycle, isLocked } = await launchUnlockedAppLock();
+    authenticator.authenticate = async () => {
+      lifecycle.setState('background');
+      lifecycle.setState('active');
+      return 'cancelled';
+    };
+
+    await appLock.setEnabled(false);
+
+    expect(isLocked()).toBe(false);
+  });
+
+  it('locks when the user leaves the app from its prompt', async () => {
+    const { appLock, authenticator, lifecycle, isLocked } = await launchUnlockedAppLock();
     authenticator.authenticate = async () => {
       lifecycle.setState('background');
       return 'cancelled';
@@ -52,7 +67,7 @@ describe('the app lock', () => {
 
     await appLock.setEnabled(false);
 
-    expect(isLocked()).toBe(false);
+    expect(isLocked()).toBe(true);
   });
 
   it.each([
