@@ -48,7 +48,11 @@ export function PaywallSheet({ reason, onClose }: PaywallSheetProps): ReactEleme
       {fullUnlocked ? (
         <Button label="Continue" onPress={onClose} />
       ) : (
-        <PurchaseControls onDecline={onClose} />
+        <PurchaseControls
+          // Settings has another Restore, for backups.
+          restoreLabel={reason === 'upgrade' ? 'Restore purchase' : 'Restore'}
+          onDecline={onClose}
+        />
       )}
     </Sheet>
   );

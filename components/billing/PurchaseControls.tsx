@@ -23,7 +23,12 @@ const OUTCOME_MESSAGES = {
   notOwned: 'The store found no purchase to restore for this account.',
 };
 
-export function PurchaseControls({ onDecline }: { onDecline(): void }): ReactElement {
+interface PurchaseControlsProps {
+  restoreLabel: string;
+  onDecline(): void;
+}
+
+export function PurchaseControls({ restoreLabel, onDecline }: PurchaseControlsProps): ReactElement {
   const { billing } = useServices();
   const { isPurchasePending } = useStore(billing.store);
   const price = useAsyncQuery(billing.getPrice);
@@ -61,7 +66,7 @@ export function PurchaseControls({ onDecline }: { onDecline(): void }): ReactEle
       </Text>
       <View style={styles.secondaryButtons}>
         <Button
-          label="Restore"
+          label={restoreLabel}
           variant="ghost"
           isBusy={storeCall.isRunning && lastOperation === 'restore'}
           onPress={() => storeCall.run('restore')}
@@ -80,6 +85,6 @@ export function PurchaseControls({ onDecline }: { onDecline(): void }): ReactEle
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm },
-  secondaryButtons: { flexDirection: 'row', gap: SPACING.sm },
-  secondaryButton: { flex: 1 },
+  secondaryButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  secondaryButton: { flexGrow: 1 },
 });

@@ -6,6 +6,7 @@ import { useJournalQuery } from '@/components/services/useJournalQuery';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { showToast } from '@/components/ui/Toast';
+import { getMessageForCode } from '@/lib/errors/appError';
 import { deleteAllSavedRoutes } from '@/lib/routes/routeDeletion';
 import { countSavedRoutes } from '@/lib/routes/routeQueries';
 
@@ -18,8 +19,10 @@ export function DeleteAllRow(): ReactElement {
 
   async function confirmDeletion(): Promise<void> {
     await deleteAllSavedRoutes(journal);
-    await clearMapCache();
-    showToast('All routes deleted');
+    await clearMapCache().then(
+      () => showToast('All routes deleted'),
+      () => showToast(getMessageForCode('mapCacheNotCleared'), 'error'),
+    );
   }
 
   return (

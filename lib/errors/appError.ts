@@ -9,6 +9,7 @@ const USER_MESSAGES = {
   writeFailed: 'Could not save that change. Check that your phone has free space, then try again.',
   insufficientSpace: 'There is not enough free space on this phone. Free some up, then try again.',
   routeNotFound: 'This route is no longer in your journal.',
+  mapCacheNotCleared: 'Your routes were deleted, but the street maps that you viewed could not be.',
 
   routeLimitReached: 'The free version keeps one route. Unlock the full version to keep more.',
   recordingInProgress: 'Finish your current walk first, then try again.',

@@ -88,6 +88,15 @@ describe('the Paywall', () => {
     expect(await screen.findByText('Everything is unlocked')).toBeOnTheScreen();
   });
 
+  it('offers "Restore purchase" from Settings', async () => {
+    await renderFreeTier();
+    await press('Settings');
+
+    await press(/^Upgrade/);
+
+    expect(screen.getByRole('button', { name: 'Restore purchase' })).toBeOnTheScreen();
+  });
+
   it('offers the price once an unavailable store is back', async () => {
     const { fakeStore } = await renderFreeTier();
     await act(async () => fakeStore.setState('error'));

@@ -80,6 +80,15 @@ describe('Settings', () => {
     expect(clearMapCache).toHaveBeenCalledTimes(1);
   });
 
+  it('says that the routes are gone when the map cache cannot be cleared', async () => {
+    await renderSettings(({ clearMapCache }) => clearMapCache.mockRejectedValue(new Error('EIO')));
+
+    await press('Delete all routes');
+    await press('Delete 1 route');
+
+    expect(screen.getByText(/^Your routes were deleted/)).toBeOnTheScreen();
+  });
+
   it('shows the licence of a dependency', async () => {
     await renderSettings();
 
