@@ -1,7 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
-const path = require('node:path');
 
 const TEST_FILES = [
   '**/__tests__/**',
@@ -64,8 +63,8 @@ module.exports = defineConfig([
   {
     settings: {
       'import/resolver': { typescript: true },
-      // Without the absolute path, packages count as internal inside the dev workspaces.
-      'import/external-module-folders': [path.join(__dirname, 'node_modules')],
+      // Otherwise `@/` counts as external inside the dev workspaces.
+      'import/internal-regex': '^@/',
     },
     rules: {
       'no-empty': 'error',
@@ -74,7 +73,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },
