@@ -35,6 +35,7 @@ export function AddAttachmentSheets(props: AddFlowOptions): ReactElement {
   const { lifecycle } = useServices();
   const flow = useAddAttachmentFlow(props);
   const { step, closeFlow } = flow;
+  const menuStep = step?.name === 'menu' ? step : null;
   const target = step && 'target' in step ? step.target : undefined;
   const subtitle = useStampCaption(routeId, target?.stamp);
 
@@ -53,10 +54,12 @@ export function AddAttachmentSheets(props: AddFlowOptions): ReactElement {
   return (
     <>
       <AddMenuSheet
-        {...(step?.name === 'menu' && { progress: step.progress, notice: step.notice })}
-        isOpen={step?.name === 'menu'}
+        isOpen={menuStep !== null}
         onClose={closeFlow}
-        kinds={getStamp ? ALL_KINDS : TEXT_KINDS}
+        progress={menuStep?.progress}
+        notice={menuStep?.notice}
+        // A capture that outlasts the walk keeps its row, which shows its progress.
+        kinds={getStamp || menuStep?.progress ? ALL_KINDS : TEXT_KINDS}
         onChoose={flow.chooseKind}
       />
       {TEXT_KINDS.map((kind) => (

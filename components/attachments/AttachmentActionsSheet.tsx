@@ -21,9 +21,8 @@ interface AttachmentActionsSheetProps {
 
 type Step = 'menu' | 'edit' | 'delete';
 
-function getDeletionMessage({ kind, origin, fileUri }: Attachment): string {
-  if (origin === 'autoAdded')
-    return 'It leaves this walk. The original stays in your photo library.';
+function getDeletionMessage({ kind, assetId, fileUri }: Attachment): string {
+  if (assetId !== null) return 'It leaves this walk. The original stays in your photo library.';
   if (fileUri === null) return `This ${kind} will be gone from your walk. You cannot undo this.`;
   return 'It was made in Ambleline, so there is no other copy on your phone.';
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '@/components/services/servicesContext';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
-import { releaseCapture, type Capture } from '@/lib/attachments/captures';
+import { discardCapture, type Capture } from '@/lib/attachments/captures';
 import { getMessageForCode } from '@/lib/errors/appError';
 
 import { NoticeSheet } from './NoticeSheet';
@@ -22,11 +22,10 @@ export function SaveFailedSheet({
 }: SaveFailedSheetProps): ReactElement {
   const { journal } = useServices();
   const retry = useAsyncAction(onRetry, 'attachmentWriteFailed');
-
-  async function discardCapture(): Promise<void> {
-    if (capture) await releaseCapture(journal, capture);
+  const discard = useAsyncAction(async () => {
+    if (capture) await discardCapture(journal, capture);
     onDiscarded();
-  }
+  }, 'writeFailed');
 
   return (
     <NoticeSheet
@@ -34,7 +33,10 @@ export function SaveFailedSheet({
       icon="alert-circle-outline"
       tone="error"
       title={getMessageForCode('attachmentWriteFailed')}
-      message="Your walk is safe. Your phone may be full: free up some space, then try again."
+      message={
+        discard.errorMessage ??
+        'Your walk is safe. Your phone may be full: free up some space, then try again.'
+      }
       primaryAction={{
         label: 'Try again',
         isBusy: retry.isRunning,
@@ -43,7 +45,7 @@ export function SaveFailedSheet({
       secondaryAction={{
         label: `Discard ${capture?.kind}`,
         isDisabled: retry.isRunning,
-        onPress: discardCapture,
+        onPress: () => discard.run(),
       }}
     />
   );

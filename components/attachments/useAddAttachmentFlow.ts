@@ -15,11 +15,11 @@ import {
 } from '@/lib/attachments/captures';
 import { addClosingEntry, addTextEntry, type TextEntry } from '@/lib/attachments/textEntries';
 import { canAddAttachment } from '@/lib/billing/freeTier';
-import { getUserMessage } from '@/lib/errors/appError';
+import { getMessageForCode, getUserMessage } from '@/lib/errors/appError';
 
 import type { MenuState } from './AddMenuSheet';
 
-export type AddStep =
+type AddStep =
   | ({ name: 'menu' } & MenuState)
   | { name: 'paywall' }
   /** `target` is absent for a closing entry. */
@@ -105,11 +105,18 @@ export function useAddAttachmentFlow(options: AddFlowOptions): AddFlow {
     }
   }
 
+  async function saveAudio({ capture, endReason }: AudioCaptureResult): Promise<void> {
+    if (capture) return saveMedia(capture, AUDIO_MESSAGES[endReason]);
+    if (endReason === 'stopped') return closeFlow();
+    showMenu({ notice: { tone: 'error', message: getMessageForCode('microphoneUnavailable') } });
+  }
+
   async function runCamera(kind: 'photo' | 'video', target: AttachmentTarget): Promise<void> {
     showMenu({ progress: { kind, message: 'Opening the camera…' } });
     const capture = await captureWithCamera(services, target, kind);
-    if (!capture)
+    if (!capture) {
       return showMenu({ notice: { tone: 'neutral', message: `No ${kind} was taken.` } });
+    }
     showMenu({ progress: { kind, message: 'Saving…' } });
     await saveMedia(capture);
   }
@@ -152,12 +159,11 @@ export function useAddAttachmentFlow(options: AddFlowOptions): AddFlow {
     step,
     showError,
     closeFlow,
+    saveAudio,
     saveMedia,
     saveTextEntry,
     showMenu: () => showMenu(),
     chooseKind: (kind) => void menuAction.run(() => startKind(kind)),
     recordVideo: (target) => void menuAction.run(() => runCamera('video', target)),
-    saveAudio: async ({ capture, endReason }) =>
-      capture ? saveMedia(capture, AUDIO_MESSAGES[endReason]) : closeFlow(),
   };
 }

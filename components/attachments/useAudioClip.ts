@@ -9,7 +9,7 @@ import {
   type AudioCaptureResult,
 } from '@/lib/attachments/audioCapture';
 import type { AudioRecordingStatus } from '@/lib/attachments/audioRecorder';
-import { releaseCapture } from '@/lib/attachments/captures';
+import { discardCapture } from '@/lib/attachments/captures';
 
 import { METER_BAR_COUNT } from './LevelMeter';
 
@@ -67,7 +67,7 @@ export function useAudioClip({ onFinish, onError }: AudioClipHandlers): AudioCli
       if (!session.isDiscarded) {
         setPhase('saving');
         await onFinish(result);
-      } else if (result.capture) await releaseCapture(services.journal, result.capture);
+      } else if (result.capture) await discardCapture(services.journal, result.capture);
     } catch (error) {
       onError(error);
     } finally {

@@ -10,7 +10,12 @@ import type { AudioPlayback } from '@/lib/playback/audioPlayback';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { AttachmentBody } from './AttachmentBody';
-import { formatTimeAndDistance, getActionsLabel, getAttachmentTitle } from './attachmentText';
+import {
+  formatTimeAndDistance,
+  getActionsLabel,
+  getAttachmentTitle,
+  getOriginLabel,
+} from './attachmentText';
 import { Pager } from './Pager';
 
 export interface AttachmentPreview {
@@ -46,7 +51,7 @@ export function AttachmentPreviewSheet({
     <Sheet
       isOpen
       onClose={closeSheet}
-      overline={attachment.origin === 'autoAdded' ? 'Auto-added' : undefined}
+      overline={getOriginLabel(attachment) ?? undefined}
       title={getAttachmentTitle(attachment)}
       subtitle={formatTimeAndDistance(attachment, utcOffsetMinutes, formatter)}
     >

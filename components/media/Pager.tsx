@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +15,13 @@ interface PagerProps {
 /** `2 of 5`, between Previous and Next. */
 export function Pager({ index, count, isOverlay = false, onSelect }: PagerProps): ReactElement {
   const variant = isOverlay ? 'overlay' : 'tonal';
+  const formatPosition = (pageIndex: number): string => `${pageIndex + 1} of ${count}`;
+
+  function selectPage(pageIndex: number): void {
+    onSelect(pageIndex);
+    AccessibilityInfo.announceForAccessibility(formatPosition(pageIndex));
+  }
+
   return (
     <View style={styles.pager}>
       <IconButton
@@ -23,10 +30,10 @@ export function Pager({ index, count, isOverlay = false, onSelect }: PagerProps)
         iconSize={20}
         label="Previous"
         isDisabled={index === 0}
-        onPress={() => onSelect(index - 1)}
+        onPress={() => selectPage(index - 1)}
       />
       <Text variant="supportingStrong" color={isOverlay ? 'onOverlay' : 'onSurfaceVariant'}>
-        {`${index + 1} of ${count}`}
+        {formatPosition(index)}
       </Text>
       <IconButton
         variant={variant}
@@ -34,7 +41,7 @@ export function Pager({ index, count, isOverlay = false, onSelect }: PagerProps)
         iconSize={20}
         label="Next"
         isDisabled={index === count - 1}
-        onPress={() => onSelect(index + 1)}
+        onPress={() => selectPage(index + 1)}
       />
     </View>
   );

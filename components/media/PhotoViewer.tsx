@@ -88,7 +88,11 @@ export function PhotoViewer({ route, photos, initialIndex }: PhotoViewerProps): 
     <ViewerFrame
       title={title}
       caption={getViewerCaption(photos[index]!, utcOffsetMinutes, formatter)}
-      footer={<Pager isOverlay index={index} count={photos.length} onSelect={showPhoto} />}
+      footer={
+        photos.length > 1 && (
+          <Pager isOverlay index={index} count={photos.length} onSelect={showPhoto} />
+        )
+      }
     >
       <View
         onLayout={({ nativeEvent: { layout } }) =>

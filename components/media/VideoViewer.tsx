@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { useServices } from '@/components/services/servicesContext';
 import { useFormatter } from '@/components/services/useFormatter';
@@ -18,9 +19,10 @@ interface VideoViewerProps {
 }
 
 export function VideoViewer({ route, video }: VideoViewerProps): ReactElement {
-  const { journal, views } = useServices();
+  const { journal, appLock, views } = useServices();
   const formatter = useFormatter();
   const isFocused = useIsFocused();
+  const { isLocked } = useStore(appLock.store);
   const fileStatus = useFileStatus(video.fileUri);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -36,8 +38,8 @@ export function VideoViewer({ route, video }: VideoViewerProps): ReactElement {
     >
       {fileStatus === 'missing' && <ViewerMessage code="mediaMissing" />}
       {hasFailed && <ViewerMessage code="playbackFailed" />}
-      {/* Unmounting stops the sound when another screen, such as Save Route, opens on top. */}
-      {fileStatus === 'present' && !hasFailed && isFocused && (
+      {/* Unmounting stops the sound when the app lock or another screen covers this one. */}
+      {fileStatus === 'present' && !hasFailed && isFocused && !isLocked && (
         <views.VideoView
           uri={resolveMediaUri(journal, video.fileUri)}
           accessibilityLabel={getAttachmentLabel(video, route.utcOffsetMinutes, formatter)}

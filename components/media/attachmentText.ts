@@ -9,6 +9,12 @@ export function getAttachmentTitle(attachment: Attachment): string {
   return attachment.kind === 'mood' ? getMood(attachment.emoji).name : KIND_TITLES[attachment.kind];
 }
 
+/** How a library photo came to the route. Null for anything made in the app. */
+export function getOriginLabel({ origin, assetId }: Attachment): string | null {
+  if (origin === 'autoAdded') return 'Auto-added';
+  return assetId === null ? null : 'From library';
+}
+
 /** `Photo at 8:23`. */
 export function getAttachmentLabel(
   attachment: Attachment,
@@ -41,5 +47,6 @@ export function getViewerCaption(
   formatter: Formatter,
 ): string {
   const caption = formatTimeAndDistance(attachment, utcOffsetMinutes, formatter);
-  return attachment.origin === 'autoAdded' ? `${caption} · Auto-added` : caption;
+  const originLabel = getOriginLabel(attachment);
+  return originLabel ? `${caption} · ${originLabel}` : caption;
 }

@@ -4,17 +4,24 @@ import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '@/components/services/servicesContext';
 import { createAudioPlayback, type AudioPlayback } from '@/lib/playback/audioPlayback';
 
-/** Playback that stops when the caller unmounts or its screen leaves, and pauses with the app. */
+/** Playback that pauses with the app, and stops when its screen leaves or the app locks. */
 export function useAudioPlayback(): AudioPlayback {
   const services = useServices();
   const [playback] = useState(() => createAudioPlayback(services));
 
   useFocusEffect(useCallback(() => playback.stopClip, [playback]));
-  // The system would otherwise resume the clip on return, even behind the app lock.
   useEffect(
     () =>
       services.lifecycle.onChange((state) => {
         if (state !== 'active') playback.pauseClip();
+      }),
+    [services, playback],
+  );
+  // The system resumes a clip when the call that paused it ends, even behind the lock.
+  useEffect(
+    () =>
+      services.appLock.store.subscribe(({ isLocked }) => {
+        if (isLocked) playback.stopClip();
       }),
     [services, playback],
   );

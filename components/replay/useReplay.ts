@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useServices } from '@/components/services/servicesContext';
 import {
   advanceReplay,
+  clampPassedCount,
   getInitialReplayState,
   getStepTimeMs,
   seekReplay,
@@ -32,6 +33,8 @@ export function useReplay(schedule: ReplaySchedule): Replay {
   const [state, setState] = useState(() =>
     getInitialReplayState(schedule, isMotionReduced ? 'paused' : 'playing'),
   );
+  const clampedState = clampPassedCount(schedule, state);
+  if (clampedState !== state) setState(clampedState);
 
   const isPlaying = state.status === 'playing';
   useEffect(() => {

@@ -43,8 +43,9 @@ export function RouteLoader({ routeId, children }: RouteLoaderProps): ReactEleme
 
   function renderFallback(): ReactElement {
     if (routeQuery.status !== 'ready') return <QueryFallback query={routeQuery} />;
-    if (routeQuery.data && trackQuery.status !== 'ready')
+    if (routeQuery.data && trackQuery.status !== 'ready') {
       return <QueryFallback query={trackQuery} />;
+    }
     return (
       <EmptyState
         icon="map-outline"

@@ -7,6 +7,7 @@ import {
   formatTimeAndDistance,
   getActionsLabel,
   getAttachmentTitle,
+  getOriginLabel,
 } from '@/components/media/attachmentText';
 import { openMediaViewer } from '@/components/media/openMediaViewer';
 import { useFormatter } from '@/components/services/useFormatter';
@@ -99,7 +100,7 @@ export const TimelineRow = memo(function TimelineRow({
   }
 
   const title = getAttachmentTitle(entry);
-  const badge = entry.origin === 'autoAdded' ? 'Auto-added' : null;
+  const badge = getOriginLabel(entry);
   return (
     <Rail symbol={<AttachmentSymbol attachment={entry} size={20} />} isLast={isLast}>
       <Pressable

@@ -21,6 +21,8 @@ export interface FakePhotoLibrary extends PhotoLibrary, FakePermission<PhotoLibr
   photos: FakeLibraryPhoto[];
   /** What the user chooses in the picker. Null chooses every photo. */
   pickerSelection: FakeLibraryPhoto[] | null;
+  /** Android's photo picker does not. */
+  doesPickerDiscloseIds: boolean;
   /** Takes a photo outside the app. */
   takeSystemPhoto(photo: NewPhoto): Promise<FakeLibraryPhoto>;
 }
@@ -53,7 +55,7 @@ export function createFakePhotoLibrary(
   async function copyPickedPhoto(photo: FakeLibraryPhoto): Promise<PickedPhoto> {
     const bytes = await fileStorage.readFile(photo.uri);
     return {
-      assetId: photo.assetId,
+      assetId: library.doesPickerDiscloseIds ? photo.assetId : null,
       uri: await writeTemporaryMedia(fileStorage, { bytes, extension: 'jpg', durationS: null }),
       takenAtLocalTimeMs: photo.takenAt,
       position: photo.position,
@@ -63,6 +65,7 @@ export function createFakePhotoLibrary(
   const library: FakePhotoLibrary = addFakePermission({
     photos,
     pickerSelection: null,
+    doesPickerDiscloseIds: true,
     takeSystemPhoto,
     listPhotos: async (startMs: number, endMs: number) =>
       photos

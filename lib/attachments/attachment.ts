@@ -17,8 +17,9 @@ export interface AttachmentStamp {
 interface AttachmentFields extends AttachmentStamp {
   id: string;
   routeId: string;
+  /** A photo that the user picked from the library is `inApp`, and has an `assetId`. */
   origin: 'inApp' | 'autoAdded';
-  /** The photo library's id of the original. */
+  /** Identifies the original in the photo library. Null when the attachment has none there. */
   assetId: string | null;
   /** Relative to the data directory, as is `thumbnailUri`; see `resolveMediaUri`. */
   fileUri: string | null;

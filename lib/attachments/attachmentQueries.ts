@@ -1,5 +1,5 @@
 import type { SqlReader, SqlWriter } from '@/lib/database/sqlConnection';
-import { insertRows } from '@/lib/database/statements';
+import { insertRows, selectFirst } from '@/lib/database/statements';
 import { normalizeSearchText } from '@/lib/routes/searchText';
 
 import type { Attachment } from './attachment';
@@ -14,6 +14,10 @@ export function listAttachments(reader: SqlReader, routeId: string): Promise<Att
     `SELECT ${ATTACHMENT_COLUMNS} FROM attachments WHERE route_id = ? ORDER BY t, rowid`,
     [routeId],
   );
+}
+
+export function getAttachment(reader: SqlReader, id: string): Promise<Attachment | null> {
+  return selectFirst(reader, `SELECT ${ATTACHMENT_COLUMNS} FROM attachments WHERE id = ?`, [id]);
 }
 
 export function insertAttachments(

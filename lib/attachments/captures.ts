@@ -10,7 +10,8 @@ import type { AppLifecycle } from '@/lib/device/appLifecycle';
 import { AppError } from '@/lib/errors/appError';
 import type { Journal } from '@/lib/journal/journal';
 
-import { runAttachmentWrite, type AttachmentTarget } from './attachmentWrites';
+import { getAttachment } from './attachmentQueries';
+import { deleteAttachment, runAttachmentWrite, type AttachmentTarget } from './attachmentWrites';
 import type { Camera, CapturedFile } from './camera';
 import { addMediaFile, type MediaKind, type MediaServices } from './mediaAttachments';
 
@@ -44,7 +45,7 @@ function writePendingCapture({ database }: Journal, capture: PendingCapture): Pr
 }
 
 /** Deletes the temporary file and the listing. Never rejects: a recovery repeats what failed. */
-export async function releaseCapture(journal: Journal, capture: PendingCapture): Promise<void> {
+async function releaseCapture(journal: Journal, capture: PendingCapture): Promise<void> {
   try {
     if (capture.file) await journal.fileStorage.deletePath(capture.file.uri);
     await journal.database.runTransaction((transaction) =>
@@ -82,20 +83,24 @@ export async function captureWithCamera(
   }
 }
 
-/** After a failure the temporary file remains: call this again, or `releaseCapture`. */
+/** After a failure the temporary file remains: call this again, or `discardCapture`. */
 export function saveCapture(services: MediaServices, capture: Capture): Promise<void> {
   const { journal } = services;
   const { attachmentId, kind, file } = capture;
   return enqueue(async () => {
-    const attachedRow = await selectFirst(
-      journal.database,
-      'SELECT 1 FROM attachments WHERE id = ?',
-      [attachmentId],
-    );
-    if (!attachedRow) {
+    if (!(await getAttachment(journal.database, attachmentId))) {
       await writePendingCapture(journal, capture);
       await addMediaFile(services, capture, kind, file, attachmentId);
     }
+    await releaseCapture(journal, capture);
+  });
+}
+
+/** Also deletes its attachment, which a recovery may have made since a save failed. */
+export function discardCapture(journal: Journal, capture: Capture): Promise<void> {
+  return enqueue(async () => {
+    const attachment = await getAttachment(journal.database, capture.attachmentId);
+    if (attachment) await deleteAttachment(journal, attachment);
     await releaseCapture(journal, capture);
   });
 }

@@ -10,7 +10,12 @@ import type { Position } from '@/lib/track/trackPoint';
 
 import type { PhotoAttachment } from './attachment';
 import { ATTACHMENT_COLUMNS } from './attachmentQueries';
-import { addLibraryPhoto, deleteTemporaryFile, type MediaServices } from './mediaAttachments';
+import {
+  addLibraryPhoto,
+  deleteTemporaryFile,
+  type LibraryPhotoSource,
+  type MediaServices,
+} from './mediaAttachments';
 import type { PhotoLibrary, PickedPhoto } from './photoLibrary';
 import { computeStampAtTime, loadMeasuredTrack } from './trackStamps';
 
@@ -19,9 +24,7 @@ export interface LibraryServices extends MediaServices {
   photoLibrary: PhotoLibrary;
 }
 
-interface NewPhoto {
-  assetId: string | null;
-  uri: string;
+interface NewPhoto extends LibraryPhotoSource {
   takenAt: number;
   position: Position | null;
 }
@@ -33,7 +36,7 @@ const enqueue = pLimit(1);
 export function listLibraryPhotos(reader: SqlReader, routeId: string): Promise<PhotoAttachment[]> {
   return reader.selectAll(
     `SELECT ${ATTACHMENT_COLUMNS} FROM attachments
-     WHERE route_id = ? AND kind = 'photo' AND origin = 'autoAdded' ORDER BY t, rowid`,
+     WHERE route_id = ? AND asset_id IS NOT NULL ORDER BY t, rowid`,
     [routeId],
   );
 }
@@ -42,7 +45,7 @@ async function selectAssetIds(
   reader: SqlReader,
   tableName: 'attachments' | 'removed_assets',
   routeId: string,
-): Promise<Set<string | null>> {
+): Promise<Set<string>> {
   const rows = await reader.selectAll<{ assetId: string }>(
     `SELECT asset_id AS assetId FROM ${tableName} WHERE route_id = ? AND asset_id IS NOT NULL`,
     [routeId],
@@ -93,15 +96,16 @@ async function findNewPhotos(
   const attachedIds = await selectAssetIds(journal.database, 'attachments', route.id);
   const removedIds = await selectAssetIds(journal.database, 'removed_assets', route.id);
   const photos = await photoLibrary.listPhotos(route.startedAt, getEndTimeMs(journal, route));
-  return Promise.all(
-    photos
-      .filter(({ isScreenshot, isInCloud }) => !isScreenshot && !isInCloud)
-      .filter(({ assetId }) => !attachedIds.has(assetId) && !removedIds.has(assetId))
-      .map(async (photo) => ({
-        ...photo,
-        position: await photoLibrary.getPhotoPosition(photo.assetId),
-      })),
-  );
+  const newPhotos: NewPhoto[] = [];
+  for (const { assetId, uri, takenAt, isScreenshot, isInCloud } of photos) {
+    if (isScreenshot || isInCloud || attachedIds.has(assetId) || removedIds.has(assetId)) continue;
+    const position = await photoLibrary.getPhotoPosition(assetId).catch((error: unknown) => {
+      journal.logError(`Failed to read the position of asset ${assetId}`, error);
+      return null;
+    });
+    newPhotos.push({ assetId, uri, takenAt, position, origin: 'autoAdded' });
+  }
+  return newPhotos;
 }
 
 /**
@@ -125,6 +129,11 @@ function computePickedTimeMs(photo: PickedPhoto, route: Route, endTimeMs: number
   return Math.min(Math.max(takenAt, route.startedAt), endTimeMs);
 }
 
+/** Identifies a photo by its content where the picker withholds the library's id. */
+async function resolveAssetId({ fileStorage }: Journal, photo: PickedPhoto): Promise<string> {
+  return photo.assetId ?? `sha256:${(await fileStorage.computeChecksums(photo.uri)).sha256}`;
+}
+
 /** Opens the system picker and attaches what the user chooses, also a photo removed earlier. */
 export async function addPickedPhotos(services: LibraryServices, routeId: string): Promise<void> {
   const { journal, photoLibrary } = services;
@@ -135,9 +144,14 @@ export async function addPickedPhotos(services: LibraryServices, routeId: string
       if (!route) throw new AppError('routeNotFound', `No route has id ${routeId}`);
       const attachedIds = await selectAssetIds(journal.database, 'attachments', routeId);
       const endTimeMs = getEndTimeMs(journal, route);
-      const newPhotos = pickedPhotos
-        .filter(({ assetId }) => !attachedIds.has(assetId))
-        .map((photo) => ({ ...photo, takenAt: computePickedTimeMs(photo, route, endTimeMs) }));
+      const newPhotos: NewPhoto[] = [];
+      for (const photo of pickedPhotos) {
+        const assetId = await resolveAssetId(journal, photo);
+        if (attachedIds.has(assetId)) continue;
+        attachedIds.add(assetId);
+        const takenAt = computePickedTimeMs(photo, route, endTimeMs);
+        newPhotos.push({ ...photo, assetId, takenAt, origin: 'inApp' });
+      }
       await attachPhotos(services, routeId, newPhotos);
     });
   } finally {

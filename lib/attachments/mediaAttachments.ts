@@ -93,11 +93,17 @@ export function addMediaFile(
   );
 }
 
+export interface LibraryPhotoSource {
+  uri: string;
+  assetId: string;
+  origin: MediaAttachment['origin'];
+}
+
 /** Attaches a library photo as an upright JPEG, because not every phone or viewer reads HEIC. */
 export function addLibraryPhoto(
   services: MediaServices,
   { routeId, stamp }: AttachmentTarget,
-  { uri, assetId }: { uri: string; assetId: string | null },
+  { uri, assetId, origin }: LibraryPhotoSource,
 ): Promise<void> {
   const id = services.journal.crypto.createUuid();
   const attachment: MediaAttachment = {
@@ -106,7 +112,7 @@ export function addLibraryPhoto(
     id,
     routeId,
     kind: 'photo',
-    origin: 'autoAdded',
+    origin,
     assetId,
     fileUri: `media/${id}.jpg`,
   };

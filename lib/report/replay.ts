@@ -62,6 +62,15 @@ export function seekReplay(
   };
 }
 
+/** Returns `state` unchanged unless deleting an attachment has left its `passedCount` too high. */
+export function clampPassedCount(
+  { attachmentTimesMs }: ReplaySchedule,
+  state: ReplayState,
+): ReplayState {
+  const passedCount = bisectRight(attachmentTimesMs, state.timeMs);
+  return passedCount < state.passedCount ? { ...state, passedCount } : state;
+}
+
 /** Plays `elapsedMs` of real time, waiting at each attachment on the way. */
 export function advanceReplay(
   { span, attachmentTimesMs, rate, holdMs }: ReplaySchedule,

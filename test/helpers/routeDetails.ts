@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createSyntheticRoute, type SyntheticRouteOptions } from '@/dev/fakes/syntheticRoute';
 import {
@@ -10,7 +10,7 @@ import { resolveMediaUri } from '@/lib/journal/journal';
 import { insertRouteContent, type RouteContent } from '@/lib/routes/routeContent';
 import { computeRouteTotals } from '@/lib/routes/routeTotals';
 
-import { press, renderApp } from './renderApp';
+import { flushPendingWork, press, renderApp } from './renderApp';
 import { createTestDevice } from './testDevice';
 
 const ROUTE_STARTED_AT = Date.UTC(2027, 0, 9, 10);
@@ -74,6 +74,15 @@ export async function openRouteDetails({
   const services = await renderApp(device, { path: '/route/route' });
   await screen.findByRole('tab', { name: 'Map' });
   return { device, services };
+}
+
+/** Turns the app lock on, then leaves the app and returns without authenticating. */
+export async function lockApp({ device, services }: Awaited<ReturnType<typeof openRouteDetails>>) {
+  await act(() => services.settings.updateSettings({ appLock: true }));
+  device.authenticator.result = 'failed';
+  act(() => device.lifecycle.setState('background'));
+  act(() => device.lifecycle.setState('active'));
+  await flushPendingWork();
 }
 
 export function openTab(name: 'Map' | 'Timeline' | 'Report') {

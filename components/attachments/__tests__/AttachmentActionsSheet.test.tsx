@@ -42,10 +42,11 @@ describe('AttachmentActionsSheet', () => {
   });
 
   it.each([
-    ['inApp', /there is no other copy/],
-    ['autoAdded', /stays in your photo library/],
-  ] as const)('says what remains of a photo of origin %s', async (origin, expectedMessage) => {
-    await openTimeline({ media: [{ kind: 'photo', origin }] });
+    [{ origin: 'inApp', assetId: null }, /there is no other copy/],
+    [{ origin: 'inApp', assetId: 'asset' }, /stays in your photo library/],
+    [{ origin: 'autoAdded', assetId: 'asset' }, /stays in your photo library/],
+  ] as const)('says what remains of a photo with %o', async (fields, expectedMessage) => {
+    await openTimeline({ media: [{ kind: 'photo', ...fields }] });
     await press(/^Photo,/);
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });

@@ -38,6 +38,15 @@ describe('AutoAddedPhotosReview', () => {
     },
   );
 
+  it('does not call a chosen photo auto-added in the Timeline', async () => {
+    await walkWithSystemPhoto('denied');
+    await stopWalk();
+    await press('Choose photos');
+    await press('Save');
+    await press('Timeline', 'tab');
+    expect(screen.getByRole('button', { name: /^Photo, From library,/ })).toBeOnTheScreen();
+  });
+
   it('asks for a permission that onboarding skipped, then adds the photos', async () => {
     await walkWithSystemPhoto('undetermined');
     await stopWalk();

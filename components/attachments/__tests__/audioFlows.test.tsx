@@ -49,6 +49,27 @@ describe('the Audio sheet', () => {
     expect(await listRouteAttachments()).toMatchObject([{ durationS: 42 }]);
   });
 
+  it('says so when a call interrupts the clip before it has any sound', async () => {
+    const { audioRecorder } = await recordAudio(0);
+    audioRecorder.interruptRecording();
+    expect(await screen.findByText(/^The microphone could not start/)).toBeOnTheScreen();
+  });
+
+  it('saves the clip to the route that the watch has ended meanwhile', async () => {
+    const { services, listRouteAttachments } = await recordAudio(42);
+    await act(() => services.recorder.stopAndSave());
+    await press('Stop and save');
+    await screen.findByRole('tab', { name: 'Timeline' });
+    expect(await listRouteAttachments()).toMatchObject([{ durationS: 42 }]);
+  });
+
+  it('releases the microphone when the app goes to the background', async () => {
+    const { lifecycle, audioRecorder } = await recordAudio(42);
+    act(() => lifecycle.setState('background'));
+    await flushPendingWork();
+    expect(audioRecorder.isMicrophoneInUse).toBe(false);
+  });
+
   it('A4: releases the microphone when it closes while the recorder prepares', async () => {
     const { audioRecorder } = await startAttachmentWalk();
     let finishPreparing = () => {};

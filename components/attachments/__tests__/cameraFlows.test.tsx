@@ -72,6 +72,25 @@ describe('the camera', () => {
     expect(await listRouteAttachments()).toMatchObject([{ kind: 'photo', t: openedAt }]);
   });
 
+  it('keeps a photo whose camera is open when the watch ends the walk', async () => {
+    const { camera, services, listRouteAttachments } = await startAttachmentWalk();
+    let closeCamera = () => {};
+    camera.onOpen = () => new Promise((resolve) => (closeCamera = resolve));
+    await chooseFromAddMenu('Photo');
+    await act(() => services.recorder.stopAndSave());
+    await act(async () => closeCamera());
+    await screen.findByRole('tab', { name: 'Timeline' });
+    expect(await listRouteAttachments()).toMatchObject([{ kind: 'photo' }]);
+  });
+
+  it('still shows the progress of a photo after the walk has ended', async () => {
+    const { camera, services } = await startAttachmentWalk();
+    camera.onOpen = () => new Promise(() => {});
+    await chooseFromAddMenu('Photo');
+    await act(() => services.recorder.stop());
+    expect(screen.getByText('Opening the camera…')).toBeOnTheScreen();
+  });
+
   it('A3: attaches the photo once when Android recreates the app', async () => {
     const { device, camera, listRouteAttachments } = await startAttachmentWalk();
     camera.outcome = 'destroyActivity';
@@ -93,6 +112,15 @@ describe('a failed save', () => {
     const { listRouteAttachments } = await failToSavePhoto();
     await press('Try again');
     expect(await listRouteAttachments()).toMatchObject([{ kind: 'photo' }]);
+  });
+
+  it('discards a photo that a return to the app has attached meanwhile', async () => {
+    const { lifecycle, listRouteAttachments } = await failToSavePhoto();
+    act(() => lifecycle.setState('background'));
+    act(() => lifecycle.setState('active'));
+    await flushPendingWork();
+    await press('Discard photo');
+    expect(await listRouteAttachments()).toEqual([]);
   });
 
   it('leaves no file after "Discard photo"', async () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { chooseFromAddMenu, startAttachmentWalk } from '@/test/helpers/attachmentWalk';
+import { chooseFromAddMenu, startAttachmentWalk, stopWalk } from '@/test/helpers/attachmentWalk';
 import { press } from '@/test/helpers/renderApp';
 
 function typeNote(text: string) {
@@ -50,6 +50,19 @@ describe('the Note sheet', () => {
     await press('Close');
     await chooseFromAddMenu('Note');
     expect(screen.getByDisplayValue('A heron')).toBeOnTheScreen();
+  });
+
+  it('does not carry its text into the next walk', async () => {
+    await startAttachmentWalk();
+    await chooseFromAddMenu('Note');
+    typeNote('A heron');
+    await press('Close');
+    await stopWalk();
+    await press('Discard');
+    await press('Discard walk');
+    await press('Start');
+    await chooseFromAddMenu('Note');
+    expect(screen.getByText('0 / 2,000')).toBeOnTheScreen();
   });
 
   it('is empty again after a save', async () => {

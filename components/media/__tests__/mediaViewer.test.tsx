@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { flushPendingWork, press } from '@/test/helpers/renderApp';
 import {
   createPhotos,
   listImageUris,
+  lockApp,
   openRouteDetails,
   openTab,
   sendLayout,
@@ -18,10 +20,10 @@ async function openPhotoViewer(options: Parameters<typeof openRouteDetails>[0], 
 }
 
 async function openVideoViewer() {
-  await openRouteDetails({ media: [{ kind: 'video' }] });
+  const app = await openRouteDetails({ media: [{ kind: 'video' }] });
   await openTab('Timeline');
   await press('Play video');
-  return screen.findByTestId('video-view');
+  return { ...app, videoView: await screen.findByTestId('video-view') };
 }
 
 describe('photo viewer', () => {
@@ -44,6 +46,12 @@ describe('photo viewer', () => {
     expect(screen.getByText('10:05 · Auto-added')).toBeOnTheScreen();
   });
 
+  it('announces the page that Next leads to', async () => {
+    await openPhotoViewer({ media: createPhotos(5) }, 'Photo at 10:04');
+    await press('Next');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('4 of 5');
+  });
+
   it('explains a missing file', async () => {
     await openPhotoViewer({ media: createPhotos(1), missingIds: ['media-0'] }, 'Photo at 10:00');
     expect(await screen.findByText(/no longer on your phone/)).toBeOnTheScreen();
@@ -58,7 +66,8 @@ describe('photo viewer', () => {
 
 describe('video viewer', () => {
   it('plays the original file', async () => {
-    expect(await openVideoViewer()).toHaveTextContent('file:///app/data/media/media-0-original');
+    const { videoView } = await openVideoViewer();
+    expect(videoView).toHaveTextContent('file:///app/data/media/media-0-original');
   });
 
   it('unmounts the player on close', async () => {
@@ -67,8 +76,14 @@ describe('video viewer', () => {
     expect(screen.queryByTestId('video-view', { includeHiddenElements: true })).toBeNull();
   });
 
+  it('unmounts the player while the app is locked', async () => {
+    await lockApp(await openVideoViewer());
+    expect(screen.queryByTestId('video-view', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('explains a file that cannot be played', async () => {
-    fireEvent(await openVideoViewer(), 'error', new Error('Unsupported codec'));
+    const { videoView } = await openVideoViewer();
+    fireEvent(videoView, 'error', new Error('Unsupported codec'));
     expect(screen.getByText(/This file could not be played/)).toBeOnTheScreen();
   });
 });

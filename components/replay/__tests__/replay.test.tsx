@@ -77,6 +77,22 @@ describe('Replay', () => {
     expect(listMarkerLabels()).toEqual(['Anxious at 10:02']);
   });
 
+  it('shows no later mood in place of one that is deleted', async () => {
+    await openReplay();
+    dragTo(0.5);
+    await press('Anxious at 10:02');
+    await press('Edit or delete');
+    await press('Delete mood');
+    await press('Delete');
+    expect(listMarkerLabels()).toEqual([]);
+  });
+
+  it('finishes on a walk of zero duration', async () => {
+    await openReplay({ pointCount: 1 });
+    advanceTime(4000);
+    expect(screen.getByText('End of the walk')).toBeOnTheScreen();
+  });
+
   it('says so when the playhead is in a pause', async () => {
     await openReplay({ pause: [4, 6] });
     dragTo(0.5);

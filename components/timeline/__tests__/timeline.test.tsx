@@ -4,6 +4,7 @@ import { press } from '@/test/helpers/renderApp';
 import {
   createPhotos,
   listImageUris,
+  lockApp,
   openRouteDetails,
   openTab,
 } from '@/test/helpers/routeDetails';
@@ -76,9 +77,9 @@ describe('Timeline', () => {
 
 describe('audio in the Timeline', () => {
   async function playFirstClip(clipCount = 1) {
-    const { device } = await openTimeline({ media: Array(clipCount).fill({ kind: 'audio' }) });
+    const app = await openTimeline({ media: Array(clipCount).fill({ kind: 'audio' }) });
     await act(async () => fireEvent.press(screen.getAllByLabelText('Play audio')[0]!));
-    return { device, clip: device.audioPlayer.clips[0]! };
+    return { ...app, clip: app.device.audioPlayer.clips[0]! };
   }
 
   it('shows the position of the playing clip', async () => {
@@ -120,6 +121,13 @@ describe('audio in the Timeline', () => {
     const { device, clip } = await playFirstClip();
     act(() => device.lifecycle.setState('background'));
     expect(clip.status).toBe('paused');
+  });
+
+  it('releases a clip that a call has paused when the app locks', async () => {
+    const { clip, ...app } = await playFirstClip();
+    act(() => clip.sendEvent({ type: 'progress', positionS: 12, isPlaying: false }));
+    await lockApp(app);
+    expect(clip.status).toBe('released');
   });
 
   it('explains a clip that cannot be played', async () => {

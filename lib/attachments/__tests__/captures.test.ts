@@ -8,8 +8,8 @@ import { runWithFaultAtEachWrite, type TestJournal } from '@/test/helpers/testJo
 import { deleteAttachment } from '../attachmentWrites';
 import {
   captureWithCamera,
+  discardCapture,
   isStorageLow,
-  releaseCapture,
   saveCapture,
   startCaptureRecovery,
 } from '../captures';
@@ -168,7 +168,7 @@ describe('startCaptureRecovery', () => {
     const { services, capture, journal, faults, listRouteAttachments } = await takeCapture('video');
     faults.scheduleFault('fail', COPY_WRITE_INDEX);
     await expect(saveCapture(services, capture)).rejects.toThrow();
-    await releaseCapture(journal, capture);
+    await discardCapture(journal, capture);
     await startCaptureRecovery(services);
     expect(await listRouteAttachments()).toEqual([]);
   });

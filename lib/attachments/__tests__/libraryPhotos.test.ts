@@ -130,6 +130,24 @@ describe('addLibraryPhotos', () => {
     expect(await listRouteAttachments()).toMatchObject([{ assetId }]);
   });
 
+  it('places a photo by its time when its metadata is unreadable', async () => {
+    const { takePhoto, scanLibrary, photoLibrary, points, listRouteAttachments } =
+      await createLibrarySetup();
+    await takePhoto();
+    jest.spyOn(photoLibrary, 'getPhotoPosition').mockRejectedValue(new Error('No metadata'));
+    await scanLibrary();
+    expect(await listRouteAttachments()).toMatchObject([{ lat: points[10]!.lat }]);
+  });
+
+  it('converts no further photo once the route is discarded', async () => {
+    const { takePhoto, scanLibrary, photoLibrary, journal, services } = await createLibrarySetup();
+    for (let index = 0; index < 5; index++) await takePhoto();
+    photoLibrary.getPhotoPosition = () => deleteRoute(journal, ROUTE_ID).then(() => null);
+    await scanLibrary();
+    const photoAndThumbnailCount = 2;
+    expect(services.imageProcessor.conversions).toHaveLength(photoAndThumbnailCount);
+  });
+
   it('leaves no file when the route is discarded during the scan', async () => {
     const { takePhoto, scanLibrary, photoLibrary, journal, listMediaPaths } =
       await createLibrarySetup();
@@ -176,6 +194,33 @@ describe('addPickedPhotos', () => {
     const { takenAt } = await takePhoto();
     await pickPhotos();
     expect(await listRouteAttachments()).toMatchObject([{ t: takenAt, lat: points[10]!.lat }]);
+  });
+
+  it('does not mark a picked photo as auto-added', async () => {
+    const { takePhoto, pickPhotos, listRouteAttachments } = await createLibrarySetup();
+    const { assetId } = await takePhoto();
+    await pickPhotos();
+    expect(await listRouteAttachments()).toMatchObject([{ origin: 'inApp', assetId }]);
+  });
+
+  it('attaches a photo without an assetId once when it is picked twice', async () => {
+    const { takePhoto, pickPhotos, photoLibrary, listRouteAttachments } =
+      await createLibrarySetup();
+    photoLibrary.doesPickerDiscloseIds = false;
+    await takePhoto();
+    await pickPhotos();
+    await pickPhotos();
+    expect(await listRouteAttachments()).toHaveLength(1);
+  });
+
+  it('attaches one of two identical files without an assetId', async () => {
+    const { takePhoto, pickPhotos, photoLibrary, listRouteAttachments } =
+      await createLibrarySetup();
+    photoLibrary.doesPickerDiscloseIds = false;
+    await takePhoto();
+    await takePhoto();
+    await pickPhotos();
+    expect(await listRouteAttachments()).toHaveLength(1);
   });
 
   it("reads the photo's time at the UTC offset of the route", async () => {
