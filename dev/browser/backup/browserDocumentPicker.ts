@@ -1,7 +1,6 @@
+import { createBrowserShareDialog } from '@/dev/browser/sharing/browserShareDialog';
 import type { DocumentPicker } from '@/lib/backup/documentPicker';
 import { joinUri, type FileStorage } from '@/lib/device/fileStorage';
-
-import { createBrowserShareDialog } from '@/dev/browser/sharing/browserShareDialog';
 
 function chooseFile(): Promise<File | null> {
   return new Promise((resolve) => {

@@ -1,8 +1,9 @@
-import { createMapStyle, type StreetTiles } from '@/lib/map/mapStyle';
-import type { MapViewProps } from '@/lib/map/mapView';
 import type { Map as GlMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+
+import { createMapStyle, type StreetTiles } from '@/lib/map/mapStyle';
+import type { MapViewProps } from '@/lib/map/mapView';
 
 import { BUNDLED_TILES, FIXTURE_STREET_TILES, streetTilesEnabledStore } from './browserTiles';
 import { createGlMap } from './createGlMap';

@@ -1,3 +1,8 @@
+import { Marker, type AddLayerObject, type GeoJSONSource, type Map as GlMap } from 'maplibre-gl';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { createPortal } from 'react-dom';
+import { Pressable, View } from 'react-native';
+
 import {
   CAMERA_EASE_DURATION_MS,
   type LineStyle,
@@ -6,10 +11,6 @@ import {
 } from '@/lib/map/mapView';
 import { createLineSource, createPinSource, type RouteSource } from '@/lib/map/routeLayers';
 import type { SpeedRun } from '@/lib/track/speedRuns';
-import { Marker, type AddLayerObject, type GeoJSONSource, type Map as GlMap } from 'maplibre-gl';
-import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { createPortal } from 'react-dom';
-import { Pressable, View } from 'react-native';
 
 function useSource(map: GlMap, source: RouteSource): void {
   const [{ id, layers }] = useState(source);

@@ -1,10 +1,11 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
 import { RouteLine } from '@/components/map/RouteLine';
 import { createProjector, type Size } from '@/lib/map/camera';
 import type { MapViewProps } from '@/lib/map/mapView';
 import { COLORS } from '@/lib/theme/colors';
-import { useMemo, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 /** For a browser with no WebGL: the line, pins and markers on the plain background, no gestures. */
 export function SvgMapView({

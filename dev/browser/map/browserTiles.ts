@@ -1,11 +1,12 @@
-import gridTileModule from '@/assets/tiles/grid.mvt';
-import worldTilesModule from '@/assets/tiles/world.pmtiles';
-import streetTilesModule from '@/dev/fixtures/map/sanFrancisco.pmtiles';
-import type { BundledTiles, StreetTiles } from '@/lib/map/mapStyle';
 import { Asset } from 'expo-asset';
 import { addProtocol } from 'maplibre-gl';
 import { PMTiles, Protocol } from 'pmtiles';
 import { createStore } from 'zustand/vanilla';
+
+import gridTileModule from '@/assets/tiles/grid.mvt';
+import worldTilesModule from '@/assets/tiles/world.pmtiles';
+import streetTilesModule from '@/dev/fixtures/map/sanFrancisco.pmtiles';
+import type { BundledTiles, StreetTiles } from '@/lib/map/mapStyle';
 
 /** Whether the fixture tiles are served. Off, the preview draws what a phone with no tile URL does. */
 export const streetTilesEnabledStore = createStore(() => true);

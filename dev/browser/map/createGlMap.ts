@@ -1,8 +1,9 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
+import { Map as GlMap, type MapOptions } from 'maplibre-gl';
+
 import { MAX_ZOOM, MIN_ZOOM, type MapCamera } from '@/lib/map/camera';
 import type { createMapStyle } from '@/lib/map/mapStyle';
-import { Map as GlMap, type MapOptions } from 'maplibre-gl';
 
 /** Throws when the browser has no WebGL. */
 export function createGlMap(

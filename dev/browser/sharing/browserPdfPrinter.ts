@@ -1,8 +1,10 @@
-import type { FileStorage } from '@/lib/device/fileStorage';
-import { PDF_PAGE, type PdfPrinter } from '@/lib/sharing/pdfPrinter';
 import { BarlowCondensed_600SemiBold } from '@expo-google-fonts/barlow-condensed/600SemiBold';
 import { fromByteArray } from 'base64-js';
 import { Asset } from 'expo-asset';
+import { jsPDF } from 'jspdf';
+
+import type { FileStorage } from '@/lib/device/fileStorage';
+import { PDF_PAGE, type PdfPrinter } from '@/lib/sharing/pdfPrinter';
 
 const PIXELS_PER_POINT = 96 / 72;
 const PIXEL_RATIO = 2;
@@ -59,7 +61,6 @@ export function createBrowserPdfPrinter(fileStorage: FileStorage): PdfPrinter {
       return fromByteArray(new Uint8Array(await response.arrayBuffer()));
     },
     async printToFile(html, destinationUri) {
-      const { jsPDF } = await import('jspdf');
       const pdf = new jsPDF({ unit: 'pt', format: [widthPt, heightPt] });
       const frame = document.createElement('iframe');
       try {

@@ -1,6 +1,7 @@
+import { toBlob } from 'html-to-image';
+
 import type { FileStorage } from '@/lib/device/fileStorage';
 import type { ViewCapture } from '@/lib/sharing/viewCapture';
-import { toBlob } from 'html-to-image';
 
 const PHONE_PIXEL_RATIO = 3;
 
