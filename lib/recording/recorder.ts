@@ -43,6 +43,7 @@ export interface RecorderDependencies {
   haptics: Haptics;
   lifecycle: AppLifecycle;
   locale: DeviceLocale;
+  /** Runs one scan at a time, and leaves no file when the route is deleted meanwhile. */
   addLibraryPhotos(routeId: string): Promise<unknown>;
 }
 
@@ -81,8 +82,6 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
   const controller = createSessionController(journal, settings);
   const { store, getSession } = controller;
   const enqueue = pLimit(1);
-  // A scan copies files, so it has its own queue and never delays a fix.
-  const enqueuePhotoScan = pLimit(1);
 
   function getSessionIf(...statuses: RecorderState['status'][]): Session | null {
     return statuses.includes(store.getState().status) ? getSession() : null;
@@ -90,9 +89,11 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
   const getActiveSession = (): Session | null => getSessionIf('recording', 'paused');
 
   function scanLibraryPhotos({ routeId }: Session): Promise<unknown> {
-    return enqueuePhotoScan(() => dependencies.addLibraryPhotos(routeId)).catch((error: unknown) =>
-      journal.logError(`Could not add library photos to route ${routeId}`, error),
-    );
+    return dependencies
+      .addLibraryPhotos(routeId)
+      .catch((error: unknown) =>
+        journal.logError(`Could not add library photos to route ${routeId}`, error),
+      );
   }
 
   /** Updates run during a pause too, because Android cannot restart them from the background. */
@@ -188,7 +189,7 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
   async function discard(): Promise<boolean> {
     const session = getSessionIf('stopped');
     if (!session) return false;
-    await enqueuePhotoScan(() => deleteRoute(journal, session.routeId));
+    await deleteRoute(journal, session.routeId);
     controller.clearSession(null);
     return true;
   }

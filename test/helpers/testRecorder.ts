@@ -6,18 +6,18 @@ import { createScriptedWalker } from '@/dev/fakes/scriptedWalker';
 import type { LifecycleState } from '@/lib/device/appLifecycle';
 import { createRecorder } from '@/lib/recording/recorder';
 import { loadRouteContent } from '@/lib/routes/routeContent';
-import type { Settings } from '@/lib/settings/settings';
+import { loadSettingsService, type Settings, type SettingsService } from '@/lib/settings/settings';
 
 import { createTestJournal, type TestJournal } from './testJournal';
 
 /** Adds an idle recorder on fake devices, and a walker who delivers fixes to it. */
 export async function attachTestRecorder(testJournal: TestJournal) {
-  const { journal, settings, clock } = testJournal;
+  const { journal, clock } = testJournal;
   const location = createFakeLocationService();
   const haptics = createFakeHaptics();
   const addLibraryPhotos = jest.fn(async (_routeId: string) => {});
 
-  async function launchRecorder(lifecycleState: LifecycleState) {
+  async function launchRecorder(settings: SettingsService, lifecycleState: LifecycleState) {
     const lifecycle = createFakeAppLifecycle();
     lifecycle.setState(lifecycleState);
     const recorder = await createRecorder({
@@ -30,7 +30,7 @@ export async function attachTestRecorder(testJournal: TestJournal) {
       addLibraryPhotos,
     });
     location.setFixHandler(recorder.ingestLocationFixes);
-    return { recorder, lifecycle };
+    return { recorder, lifecycle, settings };
   }
 
   /** Loads the journal's latest route from the database. */
@@ -43,16 +43,17 @@ export async function attachTestRecorder(testJournal: TestJournal) {
 
   const context = {
     ...testJournal,
-    ...(await launchRecorder('active')),
+    ...(await launchRecorder(testJournal.settings, 'active')),
     location,
     haptics,
     addLibraryPhotos,
     walker: createScriptedWalker(clock, location.deliverFixes),
     loadRoute,
     getState: () => context.recorder.store.getState(),
-    /** Replaces `recorder` and `lifecycle`, as a new JS runtime would. */
+    /** Replaces `recorder`, `lifecycle` and `settings`, as a new JS runtime would. */
     async relaunchRecorder(lifecycleState: LifecycleState = 'active') {
-      Object.assign(context, await launchRecorder(lifecycleState));
+      const settings = await loadSettingsService(journal, FAKE_LOCALE);
+      Object.assign(context, await launchRecorder(settings, lifecycleState));
     },
     async stopAndLoadRoute() {
       await context.recorder.stop();

@@ -25,7 +25,9 @@ const stepArbitrary = fc.oneof(
   },
   {
     weight: 3,
-    arbitrary: fc.record({ type: fc.constantFrom('pause', 'resume', 'checkTime', 'failWrite') }),
+    arbitrary: fc.record({
+      type: fc.constantFrom('pause', 'resume', 'checkTime', 'failWrite', 'unlock'),
+    }),
   },
   fc.record({
     type: fc.constant('moveClock'),
@@ -62,6 +64,8 @@ async function runSteps(context: TestRecorder, steps: Step[]) {
       if (!step.isDeferred) await location.deliverFixes(deferredFixes.splice(0));
     } else if (step.type === 'moveClock') clock.advanceTime(step.durationMs);
     else if (step.type === 'failWrite') faults.scheduleFault('fail');
+    else if (step.type === 'unlock')
+      await Promise.allSettled([context.settings.updateSettings({ fullUnlocked: true })]);
     else if (step.type === 'relaunch') await context.relaunchRecorder(step.lifecycleState);
     else await Promise.allSettled([context.recorder[step.type]('manual')]);
   }
@@ -76,7 +80,7 @@ async function recordScenario(
   await runSteps(context, steps);
   const { route, points, pauses } = await context.stopAndLoadRoute();
   return {
-    ...settings,
+    ...context.settings.store.getState(),
     route: { ...route, endedAt: route.endedAt! },
     points,
     pauses,

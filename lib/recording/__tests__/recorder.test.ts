@@ -253,6 +253,14 @@ describe('library photos', () => {
     expect((await loadRoute()).route.status).toBe('saved');
   });
 
+  it('do not delay Discard while their scan runs', async () => {
+    const { recorder, addLibraryPhotos } = await startTestWalk();
+    addLibraryPhotos.mockReturnValue(new Promise(() => {}));
+    await recorder.stop();
+
+    expect(await recorder.discard()).toBe(true);
+  });
+
   it('do not delay fixes while their scan runs', async () => {
     const { walker, lifecycle, addLibraryPhotos, loadRoute } = await startTestWalk();
     addLibraryPhotos.mockReturnValue(new Promise(() => {}));
