@@ -5,9 +5,11 @@ import { useFormatter } from '@/components/services/useFormatter';
 import { StatisticsRow } from '@/components/ui/StatisticsRow';
 import { Text } from '@/components/ui/Text';
 import { formatTimer } from '@/lib/format/durations';
-import { MIN_TOUCH_TARGET } from '@/lib/theme/metrics';
 
 import { useLiveReadings } from './useLiveReadings';
+
+/** From ten hours, the timer at its usual size would reach the back button of a small phone. */
+const LONG_TIMER_MIN_S = 10 * 3600;
 
 interface LiveFiguresProps {
   distanceM: number;
@@ -30,9 +32,7 @@ export function LiveFigures({ distanceM, isPaused }: LiveFiguresProps): ReactEle
         color={isPaused ? 'onSurfaceSubtle' : 'onSurface'}
         align="center"
         maxFontSizeMultiplier={1}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.timer}
+        style={elapsedS >= LONG_TIMER_MIN_S && styles.longTimer}
       >
         {formatTimer(elapsedS)}
       </Text>
@@ -48,6 +48,5 @@ export function LiveFigures({ distanceM, isPaused }: LiveFiguresProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  // Leaves room for the back button, however many hours the walk lasts.
-  timer: { marginHorizontal: MIN_TOUCH_TARGET },
+  longTimer: { fontSize: 60 },
 });

@@ -33,16 +33,29 @@ export function canLocate({ locationProblem }: UnfinishedRouteState): boolean {
   return locationProblem === null || locationProblem === 'foregroundOnly';
 }
 
+type RemedyServices = Pick<AppServices, 'location' | 'lifecycle'>;
+
+/**
+ * iOS prompts for "Always" once per install, yet reports it as undetermined after a relaunch. A
+ * prompt takes the app out of the active state, so a refusal without that change showed nothing.
+ */
+async function requestAlwaysOrOpenSettings({ location, lifecycle }: RemedyServices): Promise<void> {
+  let hasPrompted = false;
+  const unsubscribe = lifecycle.onChange(() => (hasPrompted = true));
+  const status = await location.requestBackgroundPermission().finally(unsubscribe);
+  if (status !== 'granted' && !hasPrompted) await lifecycle.openSystemSettings();
+}
+
 /** Shows the system's prompt where it still can appear, and opens the system settings otherwise. */
 export async function requestLocationRemedy(
-  { location, lifecycle }: Pick<AppServices, 'location' | 'lifecycle'>,
+  { location, lifecycle }: RemedyServices,
   problem: LocationProblem,
 ): Promise<void> {
   const { foreground, background } = await location.getAccess();
   if (problem === 'denied' && foreground === 'undetermined') {
     await location.requestForegroundPermission();
   } else if (problem === 'foregroundOnly' && background === 'undetermined') {
-    await location.requestBackgroundPermission();
+    await requestAlwaysOrOpenSettings({ location, lifecycle });
   } else {
     await lifecycle.openSystemSettings();
   }

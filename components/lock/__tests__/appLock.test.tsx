@@ -58,7 +58,12 @@ describe('the lock screen', () => {
     await setLifecycleState(device, 'inactive');
 
     expect(screen.getByTestId('app-switcher-cover')).toBeOnTheScreen();
-    expect(device.authenticator.isAppSwitcherProtected).toBe(true);
+  });
+
+  it('has the system protect the app switcher', async () => {
+    const { authenticator } = await renderLockedApp('success');
+
+    expect(authenticator.isAppSwitcherProtected).toBe(true);
   });
 
   it('lets a recording continue', async () => {

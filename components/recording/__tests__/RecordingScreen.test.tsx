@@ -89,6 +89,32 @@ describe('GPS', () => {
     expect(screen.queryByText('Recording may stop when you leave the app')).toBeNull();
   });
 
+  it('opens the system settings for Always when no prompt appears', async () => {
+    const device = await createTestDevice();
+    device.location.access.background = 'undetermined';
+    device.location.promptAnswer = 'denied';
+    await startWalkOnScreen(device);
+
+    await press('Allow Always');
+
+    expect(device.lifecycle.systemSettingsOpenCount).toBe(1);
+  });
+
+  it('stays in the app when the user refuses the prompt for Always', async () => {
+    const device = await createTestDevice();
+    device.location.access.background = 'undetermined';
+    device.location.requestBackgroundPermission = async () => {
+      device.lifecycle.setState('inactive');
+      device.lifecycle.setState('active');
+      return 'denied';
+    };
+    await startWalkOnScreen(device);
+
+    await press('Allow Always');
+
+    expect(device.lifecycle.systemSettingsOpenCount).toBe(0);
+  });
+
   it('opens the system settings for Always after a refusal', async () => {
     const device = await createTestDevice();
     device.location.access.background = 'denied';
@@ -109,6 +135,19 @@ describe('failures', () => {
     await walker.walk(1);
 
     expect(screen.getByText(getMessageForCode('recordingWriteFailed'))).toBeOnTheScreen();
+  });
+
+  it('opens Save Route when Stop is repeated after a failed write', async () => {
+    const device = await createTestDevice();
+    await startWalkOnScreen(device);
+    await press('Stop');
+    device.faults.scheduleFault('fail');
+    await press('Stop walk');
+    await screen.findByText(getMessageForCode('writeFailed'));
+
+    await press('Stop walk');
+
+    expect(await screen.findByRole('heading', { name: 'Save route' })).toBeOnTheScreen();
   });
 
   it('shows a message when Pause cannot be written', async () => {

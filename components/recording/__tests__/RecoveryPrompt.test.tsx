@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Settings } from '@/lib/settings/settings';
-import { startWalkOnScreen } from '@/test/helpers/recordingScreens';
+import { setLifecycleState, startWalkOnScreen } from '@/test/helpers/recordingScreens';
 import { press, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 
@@ -14,6 +14,7 @@ async function relaunchAfterCrash(settings?: Partial<Settings>) {
   device.clock.advanceTime(30 * 60_000);
   await renderApp(device);
   await screen.findByRole('heading', { name: 'Resume or finish' });
+  return device;
 }
 
 describe('Resume or finish', () => {
@@ -40,6 +41,14 @@ describe('Resume or finish', () => {
     await press(/^Unfinished walk, 0.42 km/);
 
     expect(await screen.findByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+  });
+
+  it('is hidden while the app is locked', async () => {
+    const device = await relaunchAfterCrash({ appLock: true });
+
+    await setLifecycleState(device, 'background');
+
+    expect(screen.queryByRole('button', { name: 'Finish' })).toBeNull();
   });
 
   it('offers only Finish when the free time has passed', async () => {
