@@ -121,7 +121,7 @@ export function useAddAttachmentFlow(options: AddFlowOptions): AddFlow {
     await saveMedia(capture);
   }
 
-  async function startKind(kind: AttachmentKind): Promise<void> {
+  async function startAttachment(kind: AttachmentKind): Promise<void> {
     if (!canAddAttachment(settings.store.getState(), kind)) {
       setStep({ name: 'paywall' });
       if (!(await requestUnlock('media'))) return showMenu();
@@ -163,7 +163,7 @@ export function useAddAttachmentFlow(options: AddFlowOptions): AddFlow {
     saveMedia,
     saveTextEntry,
     showMenu: () => showMenu(),
-    chooseKind: (kind) => void menuAction.run(() => startKind(kind)),
+    chooseKind: (kind) => void menuAction.run(() => startAttachment(kind)),
     recordVideo: (target) => void menuAction.run(() => runCamera('video', target)),
   };
 }

@@ -9,7 +9,7 @@ export interface Draft {
 
 export const EMPTY_DRAFT: Draft = { emoji: null, text: '' };
 
-/** Outlives sheets and screens, so that text survives a dismissal or the end of the walk. */
+/** Outlives sheets and screens, so that text survives a dismissal and the stop of its walk. */
 const useDraftStore = create<Record<string, Draft | undefined>>(() => ({}));
 
 interface DraftState {

@@ -96,13 +96,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.outlineVariant,
   },
-  fill: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+  fill: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.onPrimaryContainer },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     marginHorizontal: -THUMB_SIZE / 2,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.onPrimaryContainer,
   },
   time: { fontVariant: ['tabular-nums'] },
 }));

@@ -137,7 +137,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
-  speedLabel: { position: 'absolute', left: 0, paddingTop: SPACING.xxs },
+  // Opaque, so that Replay's playhead does not strike through the word.
+  speedLabel: {
+    position: 'absolute',
+    left: 0,
+    marginTop: SPACING.xxs,
+    backgroundColor: colors.surface,
+  },
   axis: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -15,8 +15,8 @@ import { deleteAttachment, runAttachmentWrite, type AttachmentTarget } from './a
 import type { Camera, CapturedFile } from './camera';
 import { addMediaFile, type MediaKind, type MediaServices } from './mediaAttachments';
 
-export const MAX_VIDEO_DURATION_S = 3 * 60;
-export const LOW_STORAGE_BYTES = 200_000_000;
+const MAX_VIDEO_DURATION_S = 3 * 60;
+const LOW_STORAGE_BYTES = 200_000_000;
 
 export interface Capture extends AttachmentTarget {
   attachmentId: string;

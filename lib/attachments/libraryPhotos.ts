@@ -1,10 +1,9 @@
 import pLimit from 'p-limit';
 
 import type { SqlReader } from '@/lib/database/sqlConnection';
-import { AppError } from '@/lib/errors/appError';
 import type { Journal } from '@/lib/journal/journal';
 import type { Route } from '@/lib/routes/route';
-import { getRoute } from '@/lib/routes/routeQueries';
+import { getRoute, requireRoute } from '@/lib/routes/routeQueries';
 import type { SettingsService } from '@/lib/settings/settings';
 import type { Position } from '@/lib/track/trackPoint';
 
@@ -19,7 +18,7 @@ import {
 import type { PhotoLibrary, PickedPhoto } from './photoLibrary';
 import { computeStampAtTime, loadMeasuredTrack } from './trackStamps';
 
-export interface LibraryServices extends MediaServices {
+interface LibraryServices extends MediaServices {
   settings: SettingsService;
   photoLibrary: PhotoLibrary;
 }
@@ -28,6 +27,9 @@ interface NewPhoto extends LibraryPhotoSource {
   takenAt: number;
   position: Position | null;
 }
+
+/** Starts the `assetId` of a picked photo whose library id the picker withheld. */
+const CONTENT_ID_PREFIX = 'sha256:';
 
 /** Scans overlap (foreground, stop, save), and each must see what the previous one added. */
 const enqueue = pLimit(1);
@@ -51,6 +53,15 @@ async function selectAssetIds(
     [routeId],
   );
   return new Set(rows.map((row) => row.assetId));
+}
+
+/** A scan can recognise a picked photo with no library id only by the second of its EXIF time. */
+async function selectPickedTimesS(reader: SqlReader, routeId: string): Promise<Set<number>> {
+  const rows = await reader.selectAll<{ t: number }>(
+    'SELECT t FROM attachments WHERE route_id = ? AND asset_id LIKE ?',
+    [routeId, `${CONTENT_ID_PREFIX}%`],
+  );
+  return new Set(rows.map(({ t }) => Math.floor(t / 1000)));
 }
 
 function getEndTimeMs({ clock }: Journal, route: Route): number {
@@ -95,10 +106,12 @@ async function findNewPhotos(
 ): Promise<NewPhoto[]> {
   const attachedIds = await selectAssetIds(journal.database, 'attachments', route.id);
   const removedIds = await selectAssetIds(journal.database, 'removed_assets', route.id);
+  const pickedTimesS = await selectPickedTimesS(journal.database, route.id);
   const photos = await photoLibrary.listPhotos(route.startedAt, getEndTimeMs(journal, route));
   const newPhotos: NewPhoto[] = [];
   for (const { assetId, uri, takenAt, isScreenshot, isInCloud } of photos) {
     if (isScreenshot || isInCloud || attachedIds.has(assetId) || removedIds.has(assetId)) continue;
+    if (pickedTimesS.has(Math.floor(takenAt / 1000))) continue;
     const position = await photoLibrary.getPhotoPosition(assetId).catch((error: unknown) => {
       journal.logError(`Failed to read the position of asset ${assetId}`, error);
       return null;
@@ -129,9 +142,10 @@ function computePickedTimeMs(photo: PickedPhoto, route: Route, endTimeMs: number
   return Math.min(Math.max(takenAt, route.startedAt), endTimeMs);
 }
 
-/** Identifies a photo by its content where the picker withholds the library's id. */
 async function resolveAssetId({ fileStorage }: Journal, photo: PickedPhoto): Promise<string> {
-  return photo.assetId ?? `sha256:${(await fileStorage.computeChecksums(photo.uri)).sha256}`;
+  return (
+    photo.assetId ?? CONTENT_ID_PREFIX + (await fileStorage.computeChecksums(photo.uri)).sha256
+  );
 }
 
 /** Opens the system picker and attaches what the user chooses, also a photo removed earlier. */
@@ -140,8 +154,7 @@ export async function addPickedPhotos(services: LibraryServices, routeId: string
   const pickedPhotos = await photoLibrary.pickPhotos();
   try {
     await enqueue(async () => {
-      const route = await getRoute(journal.database, routeId);
-      if (!route) throw new AppError('routeNotFound', `No route has id ${routeId}`);
+      const route = await requireRoute(journal.database, routeId);
       const attachedIds = await selectAssetIds(journal.database, 'attachments', routeId);
       const endTimeMs = getEndTimeMs(journal, route);
       const newPhotos: NewPhoto[] = [];

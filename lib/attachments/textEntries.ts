@@ -1,9 +1,8 @@
 /** Moods and notes: the attachments that have no file, and the only ones that can be edited. */
 import { z } from 'zod';
 
-import { AppError } from '@/lib/errors/appError';
 import { commitJournalChange, type Journal } from '@/lib/journal/journal';
-import { getRoute, setRouteUpdatedAt } from '@/lib/routes/routeQueries';
+import { requireRoute, setRouteUpdatedAt } from '@/lib/routes/routeQueries';
 import { countCharacters } from '@/lib/routes/routeText';
 import { normalizeSearchText } from '@/lib/routes/searchText';
 
@@ -62,8 +61,7 @@ export async function addClosingEntry(
   routeId: string,
   entry: TextEntry,
 ): Promise<void> {
-  const route = await getRoute(journal.database, routeId);
-  if (!route) throw new AppError('routeNotFound', `No route has id ${routeId}`);
+  const route = await requireRoute(journal.database, routeId);
   const track = await loadMeasuredTrack(journal.database, routeId);
   const stamp = computeStampAtTime(track, route.endedAt ?? journal.clock.getTimeMs());
   await addTextEntry(journal, { routeId, stamp }, entry);

@@ -13,7 +13,7 @@ const POINTS_PER_PAGE = 1000;
 /** The smoothing window, and the neighbour from which its first point may derive a speed. */
 const SPEED_WINDOW_RADIUS = SMOOTHING_RADIUS + 1;
 
-export type MeasuredPoint = TrackPoint & { id: number; distanceM: number };
+type MeasuredPoint = TrackPoint & { id: number; distanceM: number };
 
 const timeBisector = bisector((point: MeasuredPoint) => point.t);
 

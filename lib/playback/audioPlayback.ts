@@ -5,7 +5,7 @@ import { resolveMediaUri, type Journal } from '@/lib/journal/journal';
 
 import type { AudioClip, AudioClipEvent, AudioPlayer } from './audioPlayer';
 
-export interface ClipState {
+interface ClipState {
   attachmentId: string;
   status: 'playing' | 'paused' | 'failed';
   positionS: number;

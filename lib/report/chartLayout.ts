@@ -18,14 +18,14 @@ const MIN_PAUSE_WIDTH = 2;
 /** The least speed at the top of the scale, so that a slow, even walk does not fill the chart. */
 const MIN_SCALE_SPEED_MPS = 2;
 
-export interface MoodPoint {
+interface MoodPoint {
   id: string;
   emoji: MoodEmoji;
   x: number;
   y: number;
 }
 
-export interface PauseBand {
+interface PauseBand {
   x: number;
   width: number;
 }

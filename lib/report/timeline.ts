@@ -5,7 +5,7 @@ import type { RouteTrack } from './routeTrack';
 import { getPauseSpan, type TimeSpan } from './timeSpan';
 import { createTrackInterpolator } from './trackInterpolation';
 
-export interface PauseEntry {
+interface PauseEntry {
   kind: 'pause';
   id: string;
   t: number;

@@ -4,13 +4,13 @@ import { computeCumulativeDistancesM } from '@/lib/routes/routeTotals';
 import { unwrapLongitude } from '@/lib/track/geodesy';
 import type { Position, TrackPoint } from '@/lib/track/trackPoint';
 
-export interface TrackLocation extends Position {
+interface TrackLocation extends Position {
   /** Along the path from its start. */
   distanceM: number;
 }
 
 /** Returns null for a route with no point. */
-export type TrackInterpolator = (timeMs: number) => TrackLocation | null;
+type TrackInterpolator = (timeMs: number) => TrackLocation | null;
 
 const pointBisector = bisector((point: TrackPoint) => point.t);
 

@@ -46,5 +46,3 @@ export async function createAttachmentTestSetup(existingJournal?: TestJournal) {
       [...storage.files.keys()].filter((uri) => uri.startsWith(storage.temporaryDirectoryUri)),
   };
 }
-
-export type AttachmentTestSetup = Awaited<ReturnType<typeof createAttachmentTestSetup>>;

@@ -213,6 +213,16 @@ describe('addPickedPhotos', () => {
     expect(await listRouteAttachments()).toHaveLength(1);
   });
 
+  it('keeps a later scan from adding a picked photo without an assetId again', async () => {
+    const { takePhoto, pickPhotos, scanLibrary, photoLibrary, listRouteAttachments } =
+      await createLibrarySetup();
+    photoLibrary.doesPickerDiscloseIds = false;
+    await takePhoto();
+    await pickPhotos();
+    await scanLibrary();
+    expect(await listRouteAttachments()).toMatchObject([{ origin: 'inApp' }]);
+  });
+
   it('attaches one of two identical files without an assetId', async () => {
     const { takePhoto, pickPhotos, photoLibrary, listRouteAttachments } =
       await createLibrarySetup();
