@@ -1,4 +1,3 @@
-import { statSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
@@ -14,7 +13,7 @@ import { DEFAULT_PRIVACY_OPTIONS } from '@/lib/sharing/privacyOptions';
 import { writeRoutePackage } from '@/lib/sharing/routePackage';
 import { createShareDraft } from '@/lib/sharing/shareDraft';
 
-import { UsageError, type CliCommand } from './command';
+import { getInputUri, UsageError, type CliCommand } from './command';
 import { replayTraceFile } from './replayTrace';
 
 const USAGE = 'Usage: export-route TRACE.csv --title TEXT --output-directory DIR [--video FILE]';
@@ -29,7 +28,7 @@ interface ExportRequest {
   filePath: string;
   text: RouteText;
   outputDirectory: string;
-  videoPath: string | undefined;
+  videoUri: string | null;
 }
 
 function parseExportRequest(commandArguments: string[]): ExportRequest {
@@ -47,16 +46,14 @@ function parseExportRequest(commandArguments: string[]): ExportRequest {
   if (!filePath || positionals.length > 1 || title === undefined || !outputDirectory) {
     throw new UsageError(USAGE);
   }
-  if (videoPath !== undefined && !statSync(videoPath, { throwIfNoEntry: false })?.isFile()) {
-    throw new UsageError(`No file exists at ${videoPath}`);
-  }
+  const videoUri = videoPath === undefined ? null : getInputUri(videoPath);
   const text = routeTextSchema.safeParse({ title, description: '' });
   if (!text.success) throw new UsageError(text.error.issues[0]!.message);
-  return { filePath, text: text.data, outputDirectory, videoPath };
+  return { filePath, text: text.data, outputDirectory, videoUri };
 }
 
 async function exportRoute(nodeJournal: NodeJournal, request: ExportRequest): Promise<object> {
-  const { filePath, text, outputDirectory, videoPath } = request;
+  const { filePath, text, outputDirectory, videoUri } = request;
   const { journal } = nodeJournal;
   const { fileStorage, database } = journal;
   const services = { ...nodeJournal, imageProcessor: NO_DECODER };
@@ -64,8 +61,8 @@ async function exportRoute(nodeJournal: NodeJournal, request: ExportRequest): Pr
   const recorder = await replayTraceFile(nodeJournal, filePath);
   const stamp = recorder.getCurrentStamp();
   const routeId = (await recorder.save(text))!;
-  if (videoPath !== undefined) {
-    const video = { uri: pathToFileURL(videoPath).href, durationS: null };
+  if (videoUri !== null) {
+    const video = { uri: videoUri, durationS: null };
     // The missing thumbnail is expected here, so it is not logged.
     const silentJournal = { ...journal, logError: () => {} };
     await addMediaFile({ ...services, journal: silentJournal }, { routeId, stamp }, 'video', video);
@@ -87,7 +84,7 @@ async function exportRoute(nodeJournal: NodeJournal, request: ExportRequest): Pr
   return { filePath, gpxPath, packagePath, backupPath };
 }
 
-export const exportRouteCommand: CliCommand = async function* (commandArguments) {
+export const runExportRoute: CliCommand = async function* (commandArguments) {
   const request = parseExportRequest(commandArguments);
   yield await runWithNodeJournal((nodeJournal) => exportRoute(nodeJournal, request));
 };

@@ -1,14 +1,14 @@
 import { AppError, getUserMessage } from '@/lib/errors/appError';
 
 import { UsageError, type CliCommand } from './command';
-import { exportRouteCommand } from './exportRoute';
+import { runExportRoute } from './exportRoute';
 import { runImportGpx } from './importGpx';
-import { replayTraceCommand } from './replayTrace';
+import { runReplayTrace } from './replayTrace';
 import { runRestoreBackup } from './restoreBackup';
 
 const COMMANDS = new Map<string, CliCommand>([
-  ['replay-trace', replayTraceCommand],
-  ['export-route', exportRouteCommand],
+  ['replay-trace', runReplayTrace],
+  ['export-route', runExportRoute],
   ['restore-backup', runRestoreBackup],
   ['import-gpx', runImportGpx],
 ]);
@@ -19,9 +19,10 @@ async function runCommand([commandName = '', ...commandArguments]: string[]): Pr
   for await (const result of command(commandArguments)) console.log(JSON.stringify(result));
 }
 
+/** Wrong arguments, or a path that the system refuses. Any other error is a bug, so has its stack. */
 function isUsageError(error: unknown): error is Error {
-  const { code } = error as NodeJS.ErrnoException;
-  return error instanceof UsageError || (code?.startsWith('ERR_PARSE_ARGS') ?? false);
+  const { code = '', syscall } = error as NodeJS.ErrnoException;
+  return error instanceof UsageError || syscall !== undefined || code.startsWith('ERR_PARSE_ARGS');
 }
 
 runCommand(process.argv.slice(2)).catch((error: unknown) => {

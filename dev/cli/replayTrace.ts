@@ -100,7 +100,7 @@ export function summarizeTraceFile(filePath: string, autoPause: boolean): Promis
   });
 }
 
-export const replayTraceCommand: CliCommand = async function* (commandArguments) {
+export const runReplayTrace: CliCommand = async function* (commandArguments) {
   const { values, positionals: filePaths } = parseArgs({
     args: commandArguments,
     options: { 'auto-pause': { type: 'boolean', default: false } },

@@ -1,21 +1,16 @@
-import { statSync } from 'node:fs';
-import { pathToFileURL } from 'node:url';
-
 import { runWithNodeJournal } from '@/dev/node/nodeJournal';
 import { inspectBackup } from '@/lib/backup/inspectBackup';
 import { restoreBackup } from '@/lib/backup/restoreBackup';
 
-import { UsageError, type CliCommand } from './command';
+import { getInputUri, UsageError, type CliCommand } from './command';
 
 /** Restores each file into its own empty journal. */
 export const runRestoreBackup: CliCommand = async function* (filePaths) {
   if (filePaths.length === 0) throw new UsageError('Usage: restore-backup BACKUP.zip...');
   for (const filePath of filePaths) {
-    if (!statSync(filePath, { throwIfNoEntry: false })?.isFile()) {
-      throw new UsageError(`No file exists at ${filePath}`);
-    }
+    const uri = getInputUri(filePath);
     const result = await runWithNodeJournal(async (services) => {
-      const backup = await inspectBackup(services.journal, pathToFileURL(filePath).href);
+      const backup = await inspectBackup(services.journal, uri);
       return restoreBackup(services, backup, 'replace');
     });
     yield {

@@ -7,7 +7,7 @@ import { createSyntheticRoute } from '@/dev/fakes/syntheticRoute';
 import { parseGpx } from '@/lib/sharing/__tests__/sharingFixture';
 
 import { UsageError } from '../command';
-import { exportRouteCommand } from '../exportRoute';
+import { runExportRoute } from '../exportRoute';
 
 const VIDEO_BYTES = Uint8Array.of(0x50, 0x4b, 0x07, 0x08, 1, 2, 3);
 
@@ -25,23 +25,23 @@ beforeEach(async () => {
 
 afterEach(() => rm(directory, { recursive: true }));
 
-async function runExportRoute(...options: string[]) {
+async function exportTrace(...options: string[]) {
   const commandArguments = [path.join(directory, 'trace.csv'), ...options];
   commandArguments.push('--output-directory', path.join(directory, 'new'));
-  await exportRouteCommand(commandArguments)[Symbol.asyncIterator]().next();
+  await runExportRoute(commandArguments)[Symbol.asyncIterator]().next();
 }
 
 const readOutput = (fileName: string) => readFile(path.join(directory, 'new', fileName));
 
 describe('export-route', () => {
   it('writes the titled route as GPX into a new directory', async () => {
-    await runExportRoute('--title', 'Tom & Jo');
+    await exportTrace('--title', 'Tom & Jo');
 
     expect(parseGpx(String(await readOutput('route.gpx'))).trk.name).toBe('Tom & Jo');
   });
 
   it.each(['package.zip', 'backup.zip'])('puts the video unchanged in %s', async (fileName) => {
-    await runExportRoute('--title', 'Walk', '--video', path.join(directory, 'clip.mp4'));
+    await exportTrace('--title', 'Walk', '--video', path.join(directory, 'clip.mp4'));
 
     const entries = Object.entries(unzipSync(await readOutput(fileName)));
     const media = entries.filter(([entryPath]) => entryPath.startsWith('media/'));
@@ -53,6 +53,6 @@ describe('export-route', () => {
     ['a title of 81 characters', ['--title', 'a'.repeat(81)]],
     ['a missing video', ['--title', 'Walk', '--video', 'missing.mp4']],
   ])('refuses %s', async (_, options) => {
-    await expect(runExportRoute(...options)).rejects.toThrow(UsageError);
+    await expect(exportTrace(...options)).rejects.toThrow(UsageError);
   });
 });
