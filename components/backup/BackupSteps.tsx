@@ -5,8 +5,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { CreatedBackup } from '@/lib/backup/createBackup';
+import { formatFileSize } from '@/lib/format/fileSizes';
 
-import { formatFileSize } from './backupText';
 import { ButtonStack, SummaryCard } from './SheetParts';
 import type { BackupFlow } from './useBackupFlow';
 

@@ -49,10 +49,10 @@ export function ImportSummary({ result, onClose }: ImportSummaryProps): ReactEle
   const unlistedCount = routes.length - MAX_LISTED_ROUTE_COUNT;
   const remarks = [
     unlistedCount > 0 && `And ${formatCount(unlistedCount, 'more walk')}.`,
-    !hasAddedRoutes && 'You imported this before, so nothing was added.',
+    !hasAddedRoutes && 'You have this already, so nothing was added.',
     hasAddedRoutes &&
       existingRoutes.length > 0 &&
-      `Skipped ${formatCount(existingRoutes.length, 'walk')} that you imported before.`,
+      `Skipped ${formatCount(existingRoutes.length, 'walk')} that you have already.`,
     noteCount > 0 && `Added ${formatCount(noteCount, 'note')} from the places named in the file.`,
   ].filter(Boolean);
 

@@ -5,7 +5,8 @@ import { useServices } from '@/components/services/servicesContext';
 import type { PickedFile } from '@/lib/backup/documentPicker';
 import { AppError, type ErrorCode } from '@/lib/errors/appError';
 import { MAX_GPX_SIZE_BYTES } from '@/lib/gpxImport/gpxFile';
-import { assertNoRecording, importGpxFile, type GpxImportResult } from '@/lib/gpxImport/gpxImport';
+import { importGpxFile, type GpxImportResult } from '@/lib/gpxImport/gpxImport';
+import { checkNotRecording } from '@/lib/journal/preconditions';
 
 export type GpxImportState =
   | { status: 'idle' }
@@ -64,7 +65,7 @@ export function useGpxImport(): GpxImport {
   }
 
   async function pickAndImportFile(signal: AbortSignal): Promise<GpxImportState> {
-    await assertNoRecording(journal.database);
+    await checkNotRecording(journal.database);
     const pickResult = await documentPicker.pickFile({
       maxSizeBytes: MAX_GPX_SIZE_BYTES,
       onCopyStart: () => setState({ status: 'reading', percent: 0 }),

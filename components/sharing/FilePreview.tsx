@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatFileSize } from '@/components/backup/backupText';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useTheme } from '@/components/ui/theme';
+import { formatFileSize } from '@/lib/format/fileSizes';
 import { createSafeFileName } from '@/lib/sharing/exportFile';
 import { estimatePackageSizeBytes } from '@/lib/sharing/routePackage';
 import type { RouteSummary } from '@/lib/sharing/routeSummary';

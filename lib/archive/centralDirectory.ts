@@ -2,8 +2,8 @@
 import { strFromU8 } from 'fflate';
 
 import type { FileReader } from '@/lib/device/fileStorage';
+import type { TimeSlicer } from '@/lib/device/timeSlicer';
 
-import type { Checkpoint } from './checkpoint';
 import { ZipFormatError } from './zipFormatError';
 import { checkSignature, createZipRecord, readZipRecord, type ZipRecord } from './zipRecord';
 
@@ -38,7 +38,7 @@ interface DirectoryLocation {
 /** Returns every entry by path. Refuses unsafe or duplicate paths, and overlapping content. */
 export async function readCentralDirectory(
   file: FileReader,
-  passCheckpoint: Checkpoint,
+  slicer: TimeSlicer,
 ): Promise<Map<string, ZipEntry>> {
   const { entryCount, sizeBytes, offset } = await locateDirectory(file);
   if (entryCount > MAX_ENTRY_COUNT || sizeBytes > MAX_DIRECTORY_SIZE_BYTES) {
@@ -56,7 +56,7 @@ export async function readCentralDirectory(
     entries.set(entry.path, entry);
     headerOffset = nextHeaderOffset;
     contentSizeBytes += entry.compressedSizeBytes;
-    await passCheckpoint();
+    await slicer.yieldWhenDue();
   }
   if (contentSizeBytes > offset) {
     throw new ZipFormatError(`Entries declare ${contentSizeBytes} bytes in a space of ${offset}`);

@@ -1,9 +1,9 @@
 import { Inflate } from 'fflate';
 
 import type { FileReader } from '@/lib/device/fileStorage';
+import { createTimeSlicer, type TimeSlicer } from '@/lib/device/timeSlicer';
 
 import { readCentralDirectory, type ZipEntry } from './centralDirectory';
-import { createCheckpoint, type Checkpoint } from './checkpoint';
 import { ZipFormatError } from './zipFormatError';
 import { checkSignature, readRange, readZipRecord } from './zipRecord';
 
@@ -32,14 +32,14 @@ export interface ZipReader {
  * instead, and silently truncates a stored entry that happens to contain one.
  */
 export async function createZipReader(file: FileReader, signal?: AbortSignal): Promise<ZipReader> {
-  const passCheckpoint = createCheckpoint(signal);
+  const slicer = createTimeSlicer(signal);
   return {
-    entries: await readCentralDirectory(file, passCheckpoint),
-    streamEntry: (entry, consumeChunk) => streamEntry(file, entry, passCheckpoint, consumeChunk),
+    entries: await readCentralDirectory(file, slicer),
+    streamEntry: (entry, consumeChunk) => streamEntry(file, entry, slicer, consumeChunk),
     async readEntry(entry) {
       const bytes = new Uint8Array(entry.sizeBytes);
       let offset = 0;
-      await streamEntry(file, entry, passCheckpoint, async (chunk) => {
+      await streamEntry(file, entry, slicer, async (chunk) => {
         bytes.set(chunk, offset);
         offset += chunk.length;
       });
@@ -51,7 +51,7 @@ export async function createZipReader(file: FileReader, signal?: AbortSignal): P
 async function streamEntry(
   file: FileReader,
   entry: ZipEntry,
-  passCheckpoint: Checkpoint,
+  slicer: TimeSlicer,
   consumeChunk: ChunkConsumer,
 ): Promise<void> {
   const { chunkSizeBytes, decodeChunk } = createDecoder(entry);
@@ -64,7 +64,7 @@ async function streamEntry(
     outputSizeBytes += output.length;
     if (outputSizeBytes > entry.sizeBytes) break;
     if (output.length > 0) await consumeChunk(output);
-    await passCheckpoint();
+    await slicer.yieldWhenDue();
   }
   if (outputSizeBytes !== entry.sizeBytes) {
     throw new ZipFormatError(`${entry.path} does not have its sizeBytes of ${entry.sizeBytes}`);

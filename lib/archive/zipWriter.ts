@@ -1,8 +1,7 @@
 import { Zip, type ZipInputFile } from 'fflate';
 
 import type { FileStorage, FileWriter } from '@/lib/device/fileStorage';
-
-import { createCheckpoint } from './checkpoint';
+import { createTimeSlicer } from '@/lib/device/timeSlicer';
 
 const CHUNK_SIZE_BYTES = 1024 * 1024;
 const STORED_METHOD = 0;
@@ -47,7 +46,7 @@ export async function writeZipArchive<Result>(
       const zipStream = createZipStream(fileStorage, output, options);
       const result = await addEntries({
         addFile: zipStream.addFile,
-        // A detour through a file, because Hermes computes CRC-32 at only 13 MB/s.
+        // Writes a temporary file to hash natively: Hermes computes CRC-32 at only 13 MB/s.
         async addBytes(path, bytes) {
           await fileStorage.writeFile(scratchUri, bytes);
           return zipStream.addFile(path, scratchUri);
@@ -70,7 +69,7 @@ function createZipStream(
   output: FileWriter,
   { modifiedAt, signal, onChunkWritten }: ZipWriterOptions,
 ): Pick<ZipWriter, 'addFile'> & { finish(): Promise<void> } {
-  const passCheckpoint = createCheckpoint(signal);
+  const slicer = createTimeSlicer(signal);
   const mtime = Math.min(Math.max(modifiedAt, MIN_ENTRY_TIME_MS), MAX_ENTRY_TIME_MS);
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
@@ -95,7 +94,7 @@ function createZipStream(
         entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false);
         await flushPendingChunks();
         onChunkWritten?.(chunk.length);
-        await passCheckpoint();
+        await slicer.yieldWhenDue();
       }
     } finally {
       await reader.close();
@@ -104,7 +103,7 @@ function createZipStream(
 
   return {
     async addFile(path, sourceUri) {
-      await passCheckpoint();
+      await slicer.yieldWhenDue();
       // A plain entry takes our CRC, where ZipPassThrough would compute it again in JavaScript.
       const entry: ZipInputFile = {
         filename: path,

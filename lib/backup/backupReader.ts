@@ -59,11 +59,11 @@ export async function runWithBackupReader<Result>(
   }
 }
 
-/** A backup that the user unpacked and zipped again may sit inside one top directory. */
+/** A backup that the user unpacked and zipped again may be inside a directory, at any depth. */
 function findRootDirectory({ entries }: ZipReader): string {
   if (entries.has(MANIFEST_PATH)) return '';
-  const [manifestPath, ...otherPaths] = [...entries.keys()].filter(
-    (path) => path.slice(path.indexOf('/') + 1) === MANIFEST_PATH,
+  const [manifestPath, ...otherPaths] = [...entries.keys()].filter((path) =>
+    path.endsWith(`/${MANIFEST_PATH}`),
   );
   if (manifestPath === undefined || otherPaths.length > 0) {
     throw createDamageError(`The archive does not hold exactly one ${MANIFEST_PATH}`);

@@ -7,6 +7,7 @@ import { SCHEMA_VERSION } from '@/lib/database/migrations';
 import { AppError } from '@/lib/errors/appError';
 import { resolveMediaUri, type Journal } from '@/lib/journal/journal';
 import { loadRouteContent } from '@/lib/routes/routeContent';
+import { getRoute } from '@/lib/routes/routeQueries';
 import type { Settings } from '@/lib/settings/settings';
 
 import {
@@ -24,6 +25,7 @@ import { listEntitlementRows, listRemovedAssetIds } from './backupQueries';
 import type { ProgressCounter } from './progress';
 
 export interface BackupWriter {
+  /** Skips a route that was deleted after the backup began. */
   addRoute(routeId: string): Promise<void>;
   addSettings(settings: Settings): Promise<void>;
   /** Call last: the manifest lists what was added before it. */
@@ -43,7 +45,6 @@ function getSafeExtension(path: string): string {
 export function createBackupWriter(
   journal: Journal,
   zipWriter: ZipWriter,
-  existingMediaPaths: ReadonlySet<string>,
   progress: ProgressCounter,
 ): BackupWriter {
   const fileList: WrittenEntry[] = [];
@@ -63,10 +64,15 @@ export function createBackupWriter(
     return zipWriter.addBytes(path, bytes);
   }
 
-  /** Numbers each file afresh, so that names stay short and unique however often it was restored. */
+  async function hasMediaFile(localPath: string): Promise<boolean> {
+    const uri = resolveMediaUri(journal, localPath);
+    return (await journal.fileStorage.getFileSizeBytes(uri)) !== null;
+  }
+
+  /** Renumbers each file, so that names stay short and unique however often it was restored. */
   async function addMedia(localPath: string): Promise<string> {
     const path = `${MEDIA_DIRECTORY}${formatSequenceNumber(++mediaCount, 6)}${getSafeExtension(localPath)}`;
-    if (existingMediaPaths.has(localPath)) {
+    if (await hasMediaFile(localPath)) {
       fileList.push(await zipWriter.addFile(path, resolveMediaUri(journal, localPath)));
     } else {
       missingFileList.push(path);
@@ -78,7 +84,7 @@ export function createBackupWriter(
   async function addAttachmentMedia(attachment: Attachment): Promise<Attachment> {
     const { fileUri, thumbnailUri } = attachment;
     if (fileUri === null) return attachment;
-    const hasThumbnail = thumbnailUri !== null && existingMediaPaths.has(thumbnailUri);
+    const hasThumbnail = thumbnailUri !== null && (await hasMediaFile(thumbnailUri));
     return {
       ...attachment,
       fileUri: await addMedia(fileUri),
@@ -88,6 +94,7 @@ export function createBackupWriter(
 
   return {
     async addRoute(routeId) {
+      if (!(await getRoute(journal.database, routeId))) return;
       const { route, points, pauses, ...content } = await loadRouteContent(
         journal.database,
         routeId,

@@ -1,13 +1,13 @@
-import { createCheckpoint } from '@/lib/archive/checkpoint';
 import { writeZipArchive } from '@/lib/archive/zipWriter';
 import { joinUri } from '@/lib/device/fileStorage';
+import { createTimeSlicer } from '@/lib/device/timeSlicer';
 import { getCurrentLocalTimeMs } from '@/lib/format/localTime';
 import { resolveMediaUri, type Journal } from '@/lib/journal/journal';
+import { checkFreeSpace, checkNotRecording } from '@/lib/journal/preconditions';
 import type { SettingsService } from '@/lib/settings/settings';
 
 import { estimateJsonSizeBytes, listAllMediaPaths, listSavedRouteIds } from './backupQueries';
 import { createBackupWriter } from './backupWriter';
-import { checkFreeSpace, checkNotRecording } from './preconditions';
 import { createProgressCounter, type OperationOptions } from './progress';
 
 export interface BackupServices {
@@ -25,20 +25,18 @@ export interface CreatedBackup {
   missingMediaCount: number;
 }
 
-async function measureMedia(
+async function measureMediaBytes(
   journal: Journal,
   signal: AbortSignal | undefined,
-): Promise<{ existingMediaPaths: Set<string>; mediaBytes: number }> {
-  const passCheckpoint = createCheckpoint(signal);
-  const existingMediaPaths = new Set<string>();
+): Promise<number> {
+  const slicer = createTimeSlicer(signal);
   let mediaBytes = 0;
   for (const path of await listAllMediaPaths(journal.database)) {
     const sizeBytes = await journal.fileStorage.getFileSizeBytes(resolveMediaUri(journal, path));
-    if (sizeBytes !== null) existingMediaPaths.add(path);
     mediaBytes += sizeBytes ?? 0;
-    await passCheckpoint();
+    await slicer.yieldWhenDue();
   }
-  return { existingMediaPaths, mediaBytes };
+  return mediaBytes;
 }
 
 /** Writes every saved route to a zip at `archiveUri`. Changes nothing in the journal. */
@@ -52,7 +50,7 @@ export async function createBackupArchive(
   const createdAt = clock.getTimeMs();
   const routeIds = await listSavedRouteIds(database);
   const jsonBytes = await estimateJsonSizeBytes(database);
-  const { existingMediaPaths, mediaBytes } = await measureMedia(journal, signal);
+  const mediaBytes = await measureMediaBytes(journal, signal);
   await checkFreeSpace(fileStorage, mediaBytes + jsonBytes);
 
   const progress = createProgressCounter({ mediaBytes, jsonBytes }, onProgress);
@@ -61,7 +59,7 @@ export async function createBackupArchive(
     archiveUri,
     { modifiedAt: createdAt, signal, onChunkWritten: progress.addMediaBytes },
     async (zipWriter) => {
-      const writer = createBackupWriter(journal, zipWriter, existingMediaPaths, progress);
+      const writer = createBackupWriter(journal, zipWriter, progress);
       for (const routeId of routeIds) await writer.addRoute(routeId);
       await writer.addSettings(settings.store.getState());
       return writer.addManifest(createdAt);
@@ -80,7 +78,7 @@ export async function createBackupArchive(
 }
 
 /**
- * Creates a backup named after the local time, in the temporary directory. It takes the place of
+ * Creates a backup named after the local time, in the temporary directory. It replaces
  * the previous one there, which may be gigabytes.
  */
 export async function createTemporaryBackup(

@@ -1,4 +1,5 @@
 import type { Journal } from '@/lib/journal/journal';
+import { checkNotRecording } from '@/lib/journal/preconditions';
 
 import {
   listMediaPaths,
@@ -15,7 +16,6 @@ import {
 } from './backupFormat';
 import { listSavedRouteIds } from './backupQueries';
 import { createDamageError, runWithBackupReader, type BackupReader } from './backupReader';
-import { checkNotRecording } from './preconditions';
 import { createProgressCounter, type OperationOptions } from './progress';
 
 /** Where one route's rows and media are in the archive. */
@@ -107,8 +107,9 @@ async function indexRoutes(
     route.attachmentCount += part.attachments.length;
     for (const path of listMediaPaths(part.attachments)) {
       const mediaFile = unclaimedMedia.get(path);
-      if (!unclaimedMedia.delete(path))
+      if (!unclaimedMedia.delete(path)) {
         throw createDamageError(`${path} is unlisted, or used twice`);
+      }
       if (mediaFile) route.mediaFiles.push(mediaFile);
     }
     progress.addJsonBytes(partFile.sizeBytes);

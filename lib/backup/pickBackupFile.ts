@@ -1,8 +1,8 @@
 import { AppError } from '@/lib/errors/appError';
 import type { Journal } from '@/lib/journal/journal';
+import { checkNotRecording, getUsableSpaceBytes } from '@/lib/journal/preconditions';
 
 import type { DocumentPicker } from './documentPicker';
-import { checkNotRecording, getUsableSpaceBytes } from './preconditions';
 
 /** Returns the URI of a temporary copy of the file that the user picks, or null if they cancel. */
 export async function pickBackupFile(

@@ -6,6 +6,7 @@ import { insertAttachments } from '@/lib/attachments/attachmentQueries';
 import type { SqlWriter } from '@/lib/database/sqlConnection';
 import { resolveMediaUri } from '@/lib/journal/journal';
 import { commitWithNewFiles, deleteUnreferencedFiles } from '@/lib/journal/mediaFiles';
+import { checkFreeSpace, checkNotRecording } from '@/lib/journal/preconditions';
 import { deleteSavedRouteRows } from '@/lib/routes/routeDeletion';
 import { insertRoute } from '@/lib/routes/routeQueries';
 import { insertPauseIntervals, insertTrackPoints } from '@/lib/track/trackQueries';
@@ -21,7 +22,6 @@ import { insertRemovedAssetIds, listSavedRouteIds, writeRestoredSettings } from 
 import { runWithBackupReader } from './backupReader';
 import type { BackupServices } from './createBackup';
 import type { InspectedBackup } from './inspectBackup';
-import { checkFreeSpace, checkNotRecording } from './preconditions';
 import { createProgressCounter, type OperationOptions } from './progress';
 
 /** `replace` also applies the backup's preferences. `merge` skips route ids that already exist. */

@@ -6,21 +6,18 @@ import type { SqlReader, SqlWriter } from '@/lib/database/sqlConnection';
 import { createTimeSlicer, type TimeSlicer } from '@/lib/device/timeSlicer';
 import { AppError } from '@/lib/errors/appError';
 import { commitJournalChange, type Journal } from '@/lib/journal/journal';
+import { checkNotRecording } from '@/lib/journal/preconditions';
 import type { Route } from '@/lib/routes/route';
 import type { RouteContent } from '@/lib/routes/routeContent';
-import {
-  countSavedRoutes,
-  getRoute,
-  getUnfinishedRoute,
-  insertRoute,
-} from '@/lib/routes/routeQueries';
+import { countSavedRoutes, insertRoute } from '@/lib/routes/routeQueries';
 import type { SettingsService } from '@/lib/settings/settings';
 import { insertPauseIntervals, insertTrackPoints } from '@/lib/track/trackQueries';
 
+import { findRouteContaining } from './existingRoutes';
 import { readGpxFile } from './gpxFile';
 import { buildImportedRoute } from './importedRoute';
 import { buildImportedWalks } from './importedWalks';
-import { placeWaypoints } from './waypointPlacement';
+import { matchWaypoints } from './waypointMatching';
 
 /** The share of the progress bar that reading fills. Saving fills the rest. */
 const READING_FRACTION = 0.6;
@@ -29,13 +26,13 @@ export interface GpxImportOptions {
   signal?: AbortSignal;
   /** Receives a fraction from 0 to 1. */
   onProgress?(fraction: number): void;
-  /** Called when the free tier has no room for the new routes. An unlock lets the import go on. */
+  /** Called when the new routes exceed the free tier's limit. After an unlock, the import continues. */
   requestUnlock?(): Promise<unknown>;
 }
 
 export interface GpxImportResult {
   addedRoutes: Route[];
-  /** The journal's own copies of the file's routes that were imported before. */
+  /** The saved routes that already held a walk of the file. */
   existingRoutes: Route[];
   /** Of the added routes, as is `noteCount`. */
   pointCount: number;
@@ -44,13 +41,7 @@ export interface GpxImportResult {
   untimedPointCount: number;
 }
 
-/** A long transaction would delay the recorder's writes, and the walk may take the free route. */
-export async function assertNoRecording(reader: SqlReader): Promise<void> {
-  const route = await getUnfinishedRoute(reader);
-  if (route) throw new AppError('recordingInProgress', `Route ${route.id} is unfinished`);
-}
-
-async function hasRoomForRoutes(
+async function canAddRoutes(
   reader: SqlReader,
   settings: SettingsService,
   routeCount: number,
@@ -89,31 +80,38 @@ export async function importGpxFile(
     onProgress?.(fraction * READING_FRACTION),
   );
   const { walks, untimedPointCount } = await buildImportedWalks(document, slicer);
-  const placedWaypoints = await placeWaypoints(document.waypoints, walks, slicer);
-  const waypointsByWalk = group(placedWaypoints, ({ walk }) => walk);
+  const matchedWaypoints = await matchWaypoints(document.waypoints, walks, slicer);
+  const waypointsByWalk = group(matchedWaypoints, ({ walk }) => walk);
 
   const newContentsById = new Map<string, RouteContent>();
-  const existingRoutes: Route[] = [];
+  const existingRoutesById = new Map<string, Route>();
   for (const walk of walks) {
+    const existingRoute = await findRouteContaining(journal.database, walk.points, slicer);
+    if (existingRoute) {
+      existingRoutesById.set(existingRoute.id, existingRoute);
+      continue;
+    }
     const waypoints = waypointsByWalk.get(walk) ?? [];
     const content = await buildImportedRoute(journal, walk, waypoints, slicer);
-    const existingRoute = await getRoute(journal.database, content.route.id);
-    if (existingRoute) existingRoutes.push(existingRoute);
-    else if (!newContentsById.has(content.route.id)) newContentsById.set(content.route.id, content);
+    if (!newContentsById.has(content.route.id)) newContentsById.set(content.route.id, content);
   }
   const contents = [...newContentsById.values()];
   const pointCount = sum(contents, ({ points }) => points.length);
 
   if (contents.length > 0) {
-    if (!(await hasRoomForRoutes(journal.database, settings, contents.length))) {
+    if (!(await canAddRoutes(journal.database, settings, contents.length))) {
       // Never opens the Paywall for an import that was cancelled meanwhile.
       await slicer.yieldWhenDue();
       await requestUnlock?.();
     }
     await commitJournalChange(journal, async (transaction) => {
-      await assertNoRecording(transaction);
-      if (!(await hasRoomForRoutes(transaction, settings, contents.length))) {
-        throw new AppError('routeLimitReached', `No room for routeCount ${contents.length}`);
+      // A long transaction would delay the recorder's writes, and the walk may take the free route.
+      await checkNotRecording(transaction);
+      if (!(await canAddRoutes(transaction, settings, contents.length))) {
+        throw new AppError(
+          'routeLimitReached',
+          `routeCount ${contents.length} exceeds the free tier's limit`,
+        );
       }
       let savedPointCount = 0;
       for (const content of contents) {
@@ -127,7 +125,7 @@ export async function importGpxFile(
 
   return {
     addedRoutes: contents.map(({ route }) => route),
-    existingRoutes,
+    existingRoutes: [...existingRoutesById.values()],
     pointCount,
     noteCount: sum(contents, ({ attachments }) => attachments.length),
     untimedPointCount,

@@ -3,7 +3,7 @@ import { SaxesParser } from 'saxes';
 import { AppError } from '@/lib/errors/appError';
 
 import type { GpxDocument, GpxPoint, GpxTrack, GpxWaypoint } from './gpxDocument';
-import { parseDecimal, parsePosition, parseTime } from './gpxValues';
+import { parseAltitudeM, parsePosition, parseTime } from './gpxValues';
 
 export interface GpxParser {
   appendText(text: string): void;
@@ -29,7 +29,7 @@ function readTextInto<Key extends string>(target: Record<Key, string>, key: Key)
 
 function readPointChild(point: GpxPoint, name: string): ElementReader | undefined {
   if (name === 'time') return { acceptText: (text) => Object.assign(point, parseTime(text)) };
-  if (name === 'ele') return { acceptText: (text) => (point.altM = parseDecimal(text)) };
+  if (name === 'ele') return { acceptText: (text) => (point.altM = parseAltitudeM(text)) };
   return undefined;
 }
 

@@ -7,13 +7,20 @@ const DECIMAL_PATTERN = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d{1,2})?$/i;
 const TIME_PATTERN =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(?:Z|UTC|([+-])(\d\d):?([0-5]\d)?)?$/i;
 const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+const MAX_ALTITUDE_M = 100_000;
 
 /** Accepts a decimal comma, which apps write when they format numbers in the user's locale. */
-export function parseDecimal(text = ''): number | null {
+function parseDecimal(text = ''): number | null {
   const trimmedText = text.trim();
   if (!DECIMAL_PATTERN.test(trimmedText)) return null;
   const value = Number(trimmedText.replace(',', '.'));
   return Number.isFinite(value) ? value : null;
+}
+
+/** Some receivers write a huge number, such as 1e25, for an unknown elevation. */
+export function parseAltitudeM(text: string): number | null {
+  const altM = parseDecimal(text);
+  return altM !== null && Math.abs(altM) <= MAX_ALTITUDE_M ? altM : null;
 }
 
 export function parsePosition(attributes: Record<string, string>): Position {

@@ -13,7 +13,7 @@ import type { TrackPoint } from '@/lib/track/trackPoint';
 
 import type { GpxWaypoint } from './gpxDocument';
 import type { ImportedWalk } from './importedWalks';
-import type { PlacedWaypoint } from './waypointPlacement';
+import type { MatchedWaypoint } from './waypointMatching';
 
 const FALLBACK_TITLE = 'Imported walk';
 
@@ -25,7 +25,7 @@ function truncateText(text: string, maxLength: number): string {
     .trimEnd();
 }
 
-/** A version 8 UUID from the times and positions, so that it does not depend on the file's bytes. */
+/** A version 8 UUID from the times and positions, so that a walk has the same id on every phone. */
 async function deriveRouteId(
   { crypto }: Journal,
   points: readonly TrackPoint[],
@@ -52,7 +52,7 @@ function buildNoteText({ name, description }: GpxWaypoint): string {
 export async function buildImportedRoute(
   journal: Journal,
   walk: ImportedWalk,
-  waypoints: readonly PlacedWaypoint[],
+  waypoints: readonly MatchedWaypoint[],
   slicer: TimeSlicer,
 ): Promise<RouteContent> {
   const { points, pauses } = walk;

@@ -14,7 +14,7 @@ const GPX_START = `<?xml version="1.0" encoding="UTF-8"?>
 `;
 
 /** Seven decimals are about one centimetre. */
-const COORDINATE_DECIMAL_COUNT = 7;
+export const COORDINATE_DECIMAL_COUNT = 7;
 
 const xmlBuilder = new XMLBuilder({ ignoreAttributes: false, format: true });
 

@@ -3,8 +3,8 @@ import { sum } from 'd3-array';
 import { writeZipArchive } from '@/lib/archive/zipWriter';
 import type { JpegOptions } from '@/lib/attachments/imageProcessor';
 import type { MediaServices } from '@/lib/attachments/mediaAttachments';
-import { checkFreeSpace } from '@/lib/backup/preconditions';
 import { joinUri } from '@/lib/device/fileStorage';
+import { checkFreeSpace } from '@/lib/journal/preconditions';
 
 import { writeExportFile, type ExportControls } from './exportFile';
 import { generateGpx } from './gpxDocument';

@@ -6,7 +6,9 @@ import { expectNoAxeViolations, openApp, test } from '@/test/helpers/preview';
 
 test('imports a GPX file after a purchase at the route limit', async ({ page }) => {
   await openApp(page, { isFullVersion: false, path: '/settings' });
-  await page.evaluate(() => ambleline.insertSyntheticRoutes([{ id: 'free-route' }]));
+  await page.evaluate(() =>
+    ambleline.insertSyntheticRoutes([{ id: 'free-route', startedAt: Date.UTC(2026, 5, 1) }]),
+  );
 
   await pickGpxFile(page, createSyntheticGpx(121));
   await page.getByRole('button', { name: /^Buy/ }).click();

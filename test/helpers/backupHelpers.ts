@@ -57,7 +57,7 @@ export async function createJournalWithRoutes(...routeIds: string[]) {
 
 /**
  * Reads every column of every table of routes with plain SQL, so that it also sees a column that
- * backup forgets. Row numbers are left out, and a media path gives way to the hash of its file.
+ * backup forgets. Row numbers are left out, and a media path is replaced by the hash of its file.
  */
 export async function captureSnapshot(journal: Journal) {
   const { database, fileStorage } = journal;
@@ -122,7 +122,7 @@ export function editArchive(archiveBytes: Uint8Array, editFiles: (files: Archive
   return zipSync(files, { level: 0 });
 }
 
-/** Edits one JSON file and updates the manifest to match, so that no checksum gives it away. */
+/** Edits one JSON file and updates the manifest to match, so that every checksum still matches. */
 export function editArchiveJson<Value>(
   archiveBytes: Uint8Array,
   path: string,

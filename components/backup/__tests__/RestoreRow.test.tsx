@@ -91,7 +91,7 @@ it('lets the user choose another file after one that is not a backup', async () 
   expect(await screen.findByText('3 routes')).toBeOnTheScreen();
 });
 
-it('says when the phone has no room for the file', async () => {
+it('reports insufficient space for the file', async () => {
   const device = await createDeviceWithBackup();
   device.storage.freeSpaceBytes = 1000;
   await pickBackup(device);

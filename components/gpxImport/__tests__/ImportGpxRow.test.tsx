@@ -18,7 +18,7 @@ async function importFromSettings(device: TestDevice, content: string | Uint8Arr
 
 async function createDeviceAtRouteLimit() {
   const device = await createTestDevice({ fullUnlocked: false });
-  await insertSyntheticRoute(device.journal, { id: 'free-route' });
+  await insertSyntheticRoute(device.journal, { id: 'free-route', startedAt: Date.UTC(2026, 5, 1) });
   return device;
 }
 

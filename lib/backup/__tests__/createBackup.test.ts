@@ -1,13 +1,18 @@
 import { unzipSync } from 'fflate';
 
-import { resolveMediaUri } from '@/lib/journal/journal';
+import { createFakeImageProcessor } from '@/dev/fakes/fakeImageProcessor';
+import { addMediaFile } from '@/lib/attachments/mediaAttachments';
+import { resolveMediaUri, type Journal } from '@/lib/journal/journal';
+import { deleteRoute } from '@/lib/routes/routeDeletion';
 import {
   ARCHIVE_URI,
+  captureSnapshot,
   computeSha256,
   createBackupBytes,
   createJournalWithRoutes,
   insertRouteWithPhoto,
   readJsonFile,
+  restoreBackupBytes,
 } from '@/test/helpers/backupHelpers';
 import {
   createTestJournal,
@@ -134,6 +139,40 @@ it('keeps only the latest temporary backup, named after the local time', async (
   expect(listTemporaryUris(source)).toEqual([
     'file:///app/temporary/backup/Ambleline-backup-2027-01-10-091200.zip',
   ]);
+});
+
+describe('when the journal changes during a backup', () => {
+  /** Applies `editJournal` after the backup has measured the media, and before it copies any. */
+  async function backUpAroundEdit(editJournal: (journal: Journal) => Promise<unknown>) {
+    const source = await createJournalWithRoutes('a', 'b');
+    const { fileStorage } = source.journal;
+    const { getFreeSpaceBytes } = fileStorage;
+    fileStorage.getFreeSpaceBytes = () => editJournal(source.journal).then(getFreeSpaceBytes);
+    const target = await createTestJournal();
+    await restoreBackupBytes(target, await createBackupBytes(source));
+    return {
+      expected: await captureSnapshot(source.journal),
+      restored: await captureSnapshot(target.journal),
+    };
+  }
+
+  it('holds the file of a clip that was attached meanwhile', async () => {
+    const { expected, restored } = await backUpAroundEdit(async (journal) => {
+      const file = { uri: 'file:///app/temporary/clip.m4a', durationS: 1 };
+      await journal.fileStorage.writeFile(file.uri, Uint8Array.of(1, 2, 3));
+      const imageProcessor = createFakeImageProcessor(journal.fileStorage);
+      const stamp = { t: 0, lat: null, lon: null, distanceM: null, speedMps: null };
+      await addMediaFile({ journal, imageProcessor }, { routeId: 'b', stamp }, 'audio', file);
+    });
+
+    expect(restored).toEqual(expected);
+  });
+
+  it('leaves out a route that was deleted meanwhile', async () => {
+    const { expected, restored } = await backUpAroundEdit((journal) => deleteRoute(journal, 'b'));
+
+    expect(restored).toEqual(expected);
+  });
 });
 
 describe('getBackupStatus', () => {

@@ -74,6 +74,13 @@ describe('round trip', () => {
     await expectSameJournal(await restoreIntoEmptyJournal(archiveBytes), source);
   });
 
+  it('B5: restores a backup that was zipped again inside nested directories', async () => {
+    const source = await createJournalWithRoutes('a');
+    const files = unzipSync(await createBackupBytes(source));
+    const archiveBytes = zipSync({ Documents: { Walks: files } });
+    await expectSameJournal(await restoreIntoEmptyJournal(archiveBytes), source);
+  });
+
   it('restores a route whose points and notes span several parts', async () => {
     const source = await createTestJournal();
     const notes = Array.from({ length: 2001 }, (_, index) => `Note ${index}`);

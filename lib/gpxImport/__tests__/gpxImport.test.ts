@@ -56,6 +56,16 @@ describe('tracks', () => {
     expect(points.map((point) => point.lat)).toEqual([50, 55, 50.0002]);
   });
 
+  it.each([
+    ['8848.9', 8848.9],
+    ['-430', -430],
+    ['9.9999996e+24', null],
+  ])('reads the elevation %s as %s', async (text, expectedAltM) => {
+    const { points } = await importRouteContent(WALK.replace('<time>', `<ele>${text}</ele>$&`));
+
+    expect(points[0]!.altM).toBe(expectedAltM);
+  });
+
   it('joins the tracks of one outing as segments, in time order', async () => {
     const laterTrack = buildTrack(buildSegment([600, 610], 51));
 
@@ -234,7 +244,7 @@ describe('refusals', () => {
     const testJournal = await createTestJournal();
     const { route } = await insertSyntheticRoute(testJournal.journal, { id: 'active' });
     await testJournal.journal.database.runTransaction((transaction) =>
-      updateRoute(transaction, { ...route, status: 'recording', endedAt: null }),
+      updateRoute(transaction, route.id, { status: 'recording', endedAt: null }),
     );
 
     await expect(importFile(testJournal, WALK)).rejects.toMatchObject({

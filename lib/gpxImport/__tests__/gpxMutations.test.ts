@@ -5,6 +5,11 @@ import { loadRouteContent, type RouteContent } from '@/lib/routes/routeContent';
 import { deleteAllSavedRoutes } from '@/lib/routes/routeDeletion';
 import { routeTextSchema } from '@/lib/routes/routeText';
 import { computeRouteTotals } from '@/lib/routes/routeTotals';
+import {
+  captureSnapshot,
+  createBackupBytes,
+  restoreBackupBytes,
+} from '@/test/helpers/backupHelpers';
 import { createTestJournal, type TestJournal } from '@/test/helpers/testJournal';
 
 import { buildGpx, buildSegment, buildTrack, importFile } from './gpxFixtures';
@@ -111,3 +116,16 @@ it.each<[string, number, fc.Arbitrary<string | Uint8Array>]>([
     );
   },
 );
+
+it('backs up and restores whatever it imports', async () => {
+  const source = await createTestJournal();
+  const arbitrary = fc.oneof(splicedTextArbitrary, randomTimesArbitrary);
+  const files = fc.sample(arbitrary, { seed: SEED, numRuns: 600 });
+  for (const content of files) await Promise.allSettled([importFile(source, content)]);
+  const target = await createTestJournal();
+
+  const { addedRouteCount } = await restoreBackupBytes(target, await createBackupBytes(source));
+
+  expect(addedRouteCount).toBeGreaterThan(100);
+  expect(await captureSnapshot(target.journal)).toEqual(await captureSnapshot(source.journal));
+});

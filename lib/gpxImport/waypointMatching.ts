@@ -7,12 +7,12 @@ import type { TrackPoint } from '@/lib/track/trackPoint';
 import type { GpxWaypoint } from './gpxDocument';
 import type { ImportedWalk } from './importedWalks';
 
-/** Bounds the cost of placing one waypoint on a long track. */
+/** Bounds the cost of matching one waypoint on a long track. */
 const MAX_SAMPLE_COUNT = 500;
 
 const timeBisector = bisector((point: TrackPoint) => point.t);
 
-export interface PlacedWaypoint {
+export interface MatchedWaypoint {
   waypoint: GpxWaypoint;
   walk: ImportedWalk;
   t: number;
@@ -20,7 +20,7 @@ export interface PlacedWaypoint {
   pointIndex: number;
 }
 
-function placeByTime(waypoint: GpxWaypoint, walks: ImportedWalk[]): PlacedWaypoint | null {
+function matchByTime(waypoint: GpxWaypoint, walks: ImportedWalk[]): MatchedWaypoint | null {
   const { t } = waypoint;
   if (t === null) return null;
   const walk = walks.find(({ points }) => points[0]!.t <= t && t <= points.at(-1)!.t);
@@ -46,11 +46,11 @@ function findNearestPoint(
   return nearest;
 }
 
-async function placeByPosition(
+async function matchByPosition(
   waypoint: GpxWaypoint,
   walks: ImportedWalk[],
   slicer: TimeSlicer,
-): Promise<PlacedWaypoint> {
+): Promise<MatchedWaypoint> {
   let nearest = { walk: walks[0]!, pointIndex: 0, distanceM: Infinity };
   for (const walk of walks) {
     const candidate = findNearestPoint(waypoint, walk.points);
@@ -61,19 +61,19 @@ async function placeByPosition(
   return { waypoint, walk, pointIndex, t: walk.points[pointIndex]!.t };
 }
 
-/** Places each named waypoint by its time if that is during a walk, else at the nearest point. */
-export async function placeWaypoints(
+/** Matches each named waypoint by its time if that is during a walk, else to the nearest point. */
+export async function matchWaypoints(
   waypoints: readonly GpxWaypoint[],
   walks: ImportedWalk[],
   slicer: TimeSlicer,
-): Promise<PlacedWaypoint[]> {
-  const placedWaypoints: PlacedWaypoint[] = [];
+): Promise<MatchedWaypoint[]> {
+  const matchedWaypoints: MatchedWaypoint[] = [];
   for (const waypoint of waypoints) {
     if (waypoint.name === '') continue;
-    placedWaypoints.push(
-      placeByTime(waypoint, walks) ?? (await placeByPosition(waypoint, walks, slicer)),
+    matchedWaypoints.push(
+      matchByTime(waypoint, walks) ?? (await matchByPosition(waypoint, walks, slicer)),
     );
     await slicer.yieldWhenDue();
   }
-  return placedWaypoints;
+  return matchedWaypoints;
 }
