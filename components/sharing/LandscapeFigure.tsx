@@ -20,7 +20,7 @@ const TRAIL_STOPS = [
   { x: 312, y: 142 },
 ];
 
-/** Takes the place of the map for a walk with no track. The moods lie along a drawn trail. */
+/** Replaces the map for a walk with no track. The moods lie along a drawn trail. */
 export function LandscapeFigure({ moods }: { moods: readonly MoodAttachment[] }): ReactElement {
   const colors = COLORS.light;
   const shownMoods = sampleEvenly(moods, TRAIL_STOPS.length);

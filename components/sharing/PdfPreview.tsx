@@ -6,7 +6,7 @@ import { useServices } from '@/components/services/servicesContext';
 import { countMoods } from '@/lib/attachments/moods';
 import { resolveMediaUri } from '@/lib/journal/journal';
 import { PAPER_COLORS } from '@/lib/sharing/pdfDocument';
-import { ROUTE_PDF_LABEL } from '@/lib/sharing/routePdfDocument';
+import { NO_PATH_TEXT, ROUTE_PDF_LABEL } from '@/lib/sharing/routePdfDocument';
 import type { RouteSummary } from '@/lib/sharing/routeSummary';
 import {
   formatStartTime,
@@ -47,15 +47,17 @@ export function PdfPreview({ summary }: { summary: RouteSummary }): ReactElement
         <FixedText color="onSurfaceVariant">{formatStartTime(route, formatter)}</FixedText>
       </View>
       {route.description && <FixedText numberOfLines={2}>{route.description}</FixedText>}
-      {map && (
+      {map ? (
         <ScaledView contentWidth={map.size.width} style={styles.map}>
           <MapFigure map={map} snapshot={snapshot} />
         </ScaledView>
+      ) : (
+        <FixedText color="onSurfaceVariant">{NO_PATH_TEXT}</FixedText>
       )}
       <View style={styles.statistics}>
-        {listPdfStatistics(summary).map(({ label, value }) => (
+        {listPdfStatistics(summary).map(({ label, value, unit }) => (
           <View key={label} style={styles.statistic}>
-            <FixedText variant="cardTitle">{value}</FixedText>
+            <FixedText variant="cardTitle">{unit ? `${value} ${unit}` : value}</FixedText>
             <FixedText variant="label" color="onSurfaceVariant">
               {label}
             </FixedText>
@@ -115,7 +117,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: PAPER_COLORS.outlineVariant,
   },
-  statistic: { flex: 1, alignItems: 'center' },
+  statistic: { flexGrow: 1, alignItems: 'center' },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chip: {
     paddingHorizontal: SPACING.md,

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/components/services/servicesContext';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import type { ExportControls } from '@/lib/sharing/exportFile';
-import type { SharedFile } from '@/lib/sharing/shareDialog';
+import { shareWhenUnlocked, type SharedFile } from '@/lib/sharing/shareDialog';
 
 type WriteFile = (controls: ExportControls) => Promise<SharedFile>;
 
@@ -22,7 +22,7 @@ export interface ShareAction {
 
 /** Calls `onShared` when the dialog has closed. Unmounting cancels. */
 export function useShareAction(onShared: () => void): ShareAction {
-  const { shareDialog } = useServices();
+  const services = useServices();
   const controllerRef = useRef<AbortController | null>(null);
   const [progress, setProgress] = useState(0);
   const [showsProgress, setShowsProgress] = useState(false);
@@ -45,7 +45,7 @@ export function useShareAction(onShared: () => void): ShareAction {
     const { signal } = controllerRef.current;
     try {
       const file = await writeWithProgress(writeFile, signal);
-      if (!signal.aborted) await shareDialog.shareFile(file);
+      if (!signal.aborted) await shareWhenUnlocked(services, file);
       if (!signal.aborted) onShared();
     } catch (error) {
       if (!signal.aborted) throw error;

@@ -1,14 +1,10 @@
 /** Tells the user what an export holds, and what it leaves out. */
 import type { Formatter } from '@/lib/format/formatter';
+import { formatList } from '@/lib/format/lists';
 
 import { listWaypoints } from './gpxDocument';
 import { isSummaryFormat, type ShareDraft } from './shareDraft';
 import { listMoods, listNotes, selectPdfPhotos, listNoteExcerpts } from './summaryContent';
-
-function joinPhrases(phrases: readonly string[]): string {
-  if (phrases.length < 2) return phrases.join('');
-  return `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`;
-}
 
 function describeLine({ format, lineVisibility }: ShareDraft): string | null {
   switch (lineVisibility) {
@@ -78,7 +74,7 @@ export function describeContents(draft: ShareDraft, formatter: Formatter): strin
     ...items,
     describeLine(draft),
   ].filter((phrase) => typeof phrase === 'string');
-  return `Contains ${joinPhrases(phrases)}.`;
+  return `Contains ${formatList(phrases)}.`;
 }
 
 export function listNotices(draft: ShareDraft, formatter: Formatter): string[] {

@@ -19,7 +19,7 @@ export interface ExportControls {
   onProgress?(fraction: number): void;
 }
 
-/** At 4 bytes each, this leaves room for the prefix and extension in a 255-byte file name. */
+/** At 4 bytes each, these fit in a 255-byte file name with the prefix and extension. */
 const MAX_NAME_CHARACTER_COUNT = 56;
 
 /**

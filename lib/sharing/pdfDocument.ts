@@ -72,7 +72,7 @@ export function buildStatisticsHtml(statistics: readonly PdfStatistic[]): Html {
   return html`<div class="statistics">${cells}</div>`;
 }
 
-export function buildPdfHtml(document: PdfDocument, displayFontBase64: string): string {
+function buildPdfHtml(document: PdfDocument, displayFontBase64: string): string {
   const fontFace = `@font-face {
     font-family: Display; font-weight: 600; font-display: swap;
     src: url(data:font/ttf;base64,${displayFontBase64});

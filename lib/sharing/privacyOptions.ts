@@ -11,5 +11,5 @@ export const DEFAULT_PRIVACY_OPTIONS: Record<ShareFormat, PrivacyOptions> = {
   png: { hidesEnds: true, includesNotes: false },
   pdf: { hidesEnds: true, includesNotes: false },
   gpx: { hidesEnds: false, includesNotes: false },
-  package: { hidesEnds: false, includesNotes: true },
+  package: { hidesEnds: false, includesNotes: false },
 };

@@ -17,6 +17,7 @@ import {
 } from './summaryContent';
 
 export const ROUTE_PDF_LABEL = 'Walk summary';
+export const NO_PATH_TEXT = 'No path was recorded on this walk.';
 
 const COLUMN_COUNT = 3;
 const HAIRLINE = `1px solid ${PAPER_COLORS.outlineVariant}`;
@@ -62,7 +63,7 @@ function buildSection(heading: string, [firstRow, ...otherRows]: Html[]): Html |
 }
 
 function buildMapSection({ draft, map, snapshot, formatter }: RouteSummary): Html {
-  if (!map) return html`<p class="description supporting">No path was recorded on this walk.</p>`;
+  if (!map) return html`<p class="description supporting">${NO_PATH_TEXT}</p>`;
   const bands = buildSpeedLegend(formatter).map(
     ({ color, label, range }) =>
       html`<div><i style="background: ${color}"></i><b>${label}</b> ${range}</div>`,

@@ -29,7 +29,7 @@ function buildEndPin({ x, y }: Point, fill: string, stroke: string): Html {
   />`;
 }
 
-/** The line and its end pins on a transparent ground, for the picture, the PDF and the previews. */
+/** The line and its end pins on a transparent background, for the picture, the PDF and the previews. */
 export function buildRouteSvg(
   { size, paths, endPins }: SummaryMap,
   { colors, hasGrid }: { colors: Colors; hasGrid: boolean },

@@ -78,7 +78,7 @@ describe('ShareScreen', () => {
     [/^Picture/, true, false],
     [/^PDF summary/, true, false],
     [/^GPX file/, false, false],
-    [/^Route package/, false, true],
+    [/^Route package/, false, false],
   ])('opens %s with hidesEnds %s and includesNotes %s', async (name, hidesEnds, includesNotes) => {
     await renderPreview(name);
 
@@ -183,6 +183,32 @@ describe('ShareScreen', () => {
     await flushPendingWork();
 
     expect(device.shareDialog.sharedFiles).toEqual([]);
+  });
+
+  describe('when the app locks while a file is prepared', () => {
+    beforeEach(async () => {
+      const finishPrinting = suspendPrinting();
+      await device.settings.updateSettings({ appLock: true });
+      await renderPreview(/^PDF summary/);
+      await press('Share PDF');
+      device.authenticator.result = 'cancelled';
+      await act(async () => device.lifecycle.setState('background'));
+      await act(async () => device.lifecycle.setState('active'));
+      await finishPrinting();
+      await flushPendingWork();
+    });
+
+    it('opens no dialog over the lock screen', () => {
+      expect(device.shareDialog.sharedFiles).toEqual([]);
+    });
+
+    it('opens the dialog after the unlock', async () => {
+      device.authenticator.result = 'success';
+
+      const file = await shareFile('Unlock');
+
+      expect(file.mimeType).toBe('application/pdf');
+    });
   });
 
   it('shows a failure', async () => {

@@ -1,5 +1,5 @@
 import { importGpxFile } from '@/lib/gpxImport/gpxImport';
-import { loadRouteContent, type RouteContent } from '@/lib/routes/routeContent';
+import { insertRouteContent, loadRouteContent, type RouteContent } from '@/lib/routes/routeContent';
 
 import { writeGpxFile } from '../gpxFile';
 import type { PrivacyOptions } from '../privacyOptions';
@@ -127,5 +127,34 @@ describe('writeGpxFile', () => {
     expect(imported.points.map((point) => point.segmentIndex)).toEqual(
       content.points.map((point) => point.segmentIndex),
     );
+  });
+});
+
+describe('importing an export into the journal that holds its route', () => {
+  async function saveWalk() {
+    // iOS reports times with a fraction of a millisecond.
+    const content = createWalk({ pointCount: 1200, startedAt: Date.UTC(2027, 0, 9) + 0.75 });
+    await fixture.journal.database.runTransaction((transaction) =>
+      insertRouteContent(transaction, content),
+    );
+    return content;
+  }
+
+  it.each([false, true])('adds nothing when hidesEnds is %s', async (hidesEnds) => {
+    const { uri } = await exportGpx(await saveWalk(), { hidesEnds });
+
+    expect(await importGpxFile(fixture, uri)).toMatchObject({
+      addedRoutes: [],
+      existingRoutes: [{ id: 'walk' }],
+    });
+  });
+
+  it('adds a track that differs from the saved route in one point', async () => {
+    const content = await saveWalk();
+    content.points[700]!.lat += 0.00001;
+
+    const { addedRoutes } = await importGpxFile(fixture, (await exportGpx(content)).uri);
+
+    expect(addedRoutes).toHaveLength(1);
   });
 });

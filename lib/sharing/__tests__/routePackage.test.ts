@@ -67,6 +67,21 @@ describe('writeRoutePackage', () => {
     ]);
   });
 
+  it.each(['route.json', 'route.gpx'])('puts no note in %s by default', async (path) => {
+    const content = createWalk({ description: 'Secret', moods: ['😌'], notes: ['Secret'] });
+    content.attachments[0]!.text = 'Secret';
+
+    expect((await exportPackage(content)).readEntry(path)).not.toContain('Secret');
+  });
+
+  it('holds notes by choice', async () => {
+    const content = createWalk({ notes: ['A heron'] });
+
+    const { data } = await exportPackage(content, { includesNotes: true });
+
+    expect(data.attachments).toMatchObject([{ kind: 'note', text: 'A heron' }]);
+  });
+
   it('writes the documented data file', async () => {
     const content = createWalk({ pointCount: 1, title: 'Tom & "Jo"', moods: ['😌'] });
     const t = '2027-01-09T09:00:00.000Z';

@@ -5,25 +5,25 @@ import { computeBounds, computeDistanceM, offsetPosition } from '@/lib/track/geo
 
 import { createPrivacyZone } from '../privacyZones';
 import { hideRouteEnds, removeNotes } from '../routeRedaction';
-import { CENTRED_SEED, createWalk, createWalkThrough, HOME } from './sharingFixture';
+import { CENTERED_SEED, createWalk, createWalkThrough, HOME } from './sharingFixture';
 
 const SEED = '9b1deb4d-3b7d-4bad-9bdd-2b0d7b3dcb6d';
 
 describe('createPrivacyZone', () => {
-  it('shifts the centre by up to 100 m', () => {
+  it('shifts the center by up to 100 m', () => {
     const offsetsM = fc
       .sample(fc.uuid({ version: 4 }), { numRuns: 200, seed: 1, unbiased: true })
-      .map((seed) => computeDistanceM(HOME, createPrivacyZone(HOME, seed).centre));
+      .map((seed) => computeDistanceM(HOME, createPrivacyZone(HOME, seed).center));
 
     expect(Math.max(...offsetsM)).toBeGreaterThan(95);
     expect(Math.max(...offsetsM)).toBeLessThanOrEqual(100.01);
   });
 
-  it('shifts the centre differently on another install', () => {
-    const { centre } = createPrivacyZone(HOME, SEED);
-    const other = createPrivacyZone(HOME, '1c6f0a52-77e1-4c0e-a3d5-41be92c4f7aa').centre;
+  it('shifts the center differently on another install', () => {
+    const { center } = createPrivacyZone(HOME, SEED);
+    const other = createPrivacyZone(HOME, '1c6f0a52-77e1-4c0e-a3d5-41be92c4f7aa').center;
 
-    expect(computeDistanceM(centre, other)).toBeGreaterThan(50);
+    expect(computeDistanceM(center, other)).toBeGreaterThan(50);
   });
 
   it('refuses a seed that is not a UUID', () => {
@@ -32,17 +32,17 @@ describe('createPrivacyZone', () => {
 });
 
 describe('hideRouteEnds', () => {
-  it('removes exactly the points within 200 m of either shifted centre', async () => {
+  it('removes exactly the points within 200 m of either shifted center', async () => {
     const content = createWalk();
-    const centres = [content.points[0]!, content.points.at(-1)!].map(
-      (end) => createPrivacyZone(end, SEED).centre,
+    const centers = [content.points[0]!, content.points.at(-1)!].map(
+      (end) => createPrivacyZone(end, SEED).center,
     );
 
     const { points } = await hideRouteEnds(content, SEED);
 
     expect(points).toEqual(
       content.points.filter((point) =>
-        centres.every((centre) => computeDistanceM(centre, point) > 200),
+        centers.every((center) => computeDistanceM(center, point) > 200),
       ),
     );
   });
@@ -70,7 +70,7 @@ describe('hideRouteEnds', () => {
   it('splits the line where the walk passes its start again', async () => {
     const content = createWalkThrough([0, 300, 400, 100, -300, -400, -900].map((x) => [x, 0]));
 
-    const { points } = await hideRouteEnds(content, CENTRED_SEED);
+    const { points } = await hideRouteEnds(content, CENTERED_SEED);
 
     expect(points.map(({ segmentIndex }) => segmentIndex)).toEqual([0, 0, 1, 1]);
   });
@@ -78,7 +78,7 @@ describe('hideRouteEnds', () => {
   it('splits the line where it crosses a zone between two distant points', async () => {
     const content = createWalkThrough([0, 300, 400, -300, -400, -900].map((x) => [x, 0]));
 
-    const { points } = await hideRouteEnds(content, CENTRED_SEED);
+    const { points } = await hideRouteEnds(content, CENTERED_SEED);
 
     expect(points.map(({ segmentIndex }) => segmentIndex)).toEqual([0, 0, 1, 1]);
   });
@@ -91,7 +91,7 @@ describe('hideRouteEnds', () => {
       [900, 0, 1],
     ]);
 
-    const { points } = await hideRouteEnds(content, CENTRED_SEED);
+    const { points } = await hideRouteEnds(content, CENTERED_SEED);
 
     expect(points.map(({ segmentIndex }) => segmentIndex)).toEqual([0, 1]);
   });
@@ -103,7 +103,7 @@ describe('hideRouteEnds', () => {
       origin,
     );
 
-    const { points } = await hideRouteEnds(content, CENTRED_SEED);
+    const { points } = await hideRouteEnds(content, CENTERED_SEED);
 
     expect(points).toEqual([content.points[2]]);
   });
@@ -117,7 +117,7 @@ describe('hideRouteEnds', () => {
   it('totals only the remaining part, so that the hidden length cannot be derived', async () => {
     const content = createWalkThrough([0, 300, 400, 900].map((x) => [x, 0]));
 
-    const { route } = await hideRouteEnds(content, CENTRED_SEED);
+    const { route } = await hideRouteEnds(content, CENTERED_SEED);
 
     expect(route).toMatchObject({ distanceM: expect.closeTo(100, 1), movingS: 60 });
   });
@@ -130,7 +130,7 @@ describe('hideRouteEnds', () => {
       { start: startedAt + 100_000, end: null, source: 'auto' },
     ];
 
-    const { pauses } = await hideRouteEnds(content, CENTRED_SEED);
+    const { pauses } = await hideRouteEnds(content, CENTERED_SEED);
 
     expect(pauses).toEqual([
       { start: startedAt + 100_000, end: startedAt + 120_000, source: 'auto' },
@@ -140,7 +140,7 @@ describe('hideRouteEnds', () => {
   it('keeps a mood in a zone, without its position', async () => {
     const content = createWalk({ moods: Array(10).fill('😌') });
 
-    const { attachments } = await hideRouteEnds(content, CENTRED_SEED);
+    const { attachments } = await hideRouteEnds(content, CENTERED_SEED);
 
     expect(attachments[0]).toMatchObject({ emoji: '😌', lat: null, lon: null });
   });
@@ -148,7 +148,7 @@ describe('hideRouteEnds', () => {
   it('keeps the position of a mood in mid-walk, without its distance from the start', async () => {
     const content = createWalk({ moods: ['😌'] });
 
-    const { attachments } = await hideRouteEnds(content, CENTRED_SEED);
+    const { attachments } = await hideRouteEnds(content, CENTERED_SEED);
 
     expect(attachments).toEqual([{ ...content.attachments[0], distanceM: null }]);
   });
@@ -158,7 +158,7 @@ describe('hideRouteEnds', () => {
     const stamp = { t: content.route.startedAt - 1, ...offsetPosition(HOME, -500, 0) };
     Object.assign(content.attachments[0]!, stamp);
 
-    const { attachments } = await hideRouteEnds(content, CENTRED_SEED);
+    const { attachments } = await hideRouteEnds(content, CENTERED_SEED);
 
     expect(attachments[0]).toMatchObject({ lat: null, lon: null });
   });
@@ -167,7 +167,7 @@ describe('hideRouteEnds', () => {
     const content = createWalk({ pointCount: 0, notes: ['At the door'] });
     Object.assign(content.attachments[0]!, HOME);
 
-    const { attachments } = await hideRouteEnds(content, CENTRED_SEED);
+    const { attachments } = await hideRouteEnds(content, CENTERED_SEED);
 
     expect(attachments[0]).toMatchObject({ lat: null, lon: null });
   });

@@ -16,8 +16,8 @@ import { DEFAULT_PRIVACY_OPTIONS, type PrivacyOptions, type ShareFormat } from '
 import { createShareDraft } from '../shareDraft';
 
 export const HOME = { lat: 51.5, lon: -0.16 };
-/** Gives an offset of 0 m, so that each zone is centred on its end. */
-export const CENTRED_SEED = '00000000-0000-4000-8000-000000000000';
+/** Gives an offset of 0 m, so that each zone is centered on its end. */
+export const CENTERED_SEED = '00000000-0000-4000-8000-000000000000';
 
 /** A 2.1 km walk from `HOME`. */
 export function createWalk(options: Partial<SyntheticRouteOptions> = {}) {
@@ -55,7 +55,7 @@ export function parseGpx(text: string) {
 }
 
 export async function createSharingFixture() {
-  const testJournal = await createTestJournal({ privacySeed: CENTRED_SEED });
+  const testJournal = await createTestJournal({ privacySeed: CENTERED_SEED });
   const { journal, storage, clock } = testJournal;
   const services = {
     ...testJournal,
