@@ -5,14 +5,14 @@ import { Emoji } from '@/components/ui/Emoji';
 import { Text } from '@/components/ui/Text';
 import { createThemedStyles, useTheme } from '@/components/ui/theme';
 import type { Bar } from '@/lib/insights/chartData';
-import { TONE_COLOR_NAMES } from '@/lib/insights/moodTones';
+import { TONE_COLORS } from '@/lib/insights/moodTones';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 const EMPTY_BAR_WIDTHS = ['84%', '58%', '36%'] as const;
 
 function BarRow({ label, emoji, valueText, parts }: Bar): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { scheme } = useTheme();
   return (
     <View accessible role="group" aria-label={`${label}: ${valueText}`} style={styles.row}>
       {emoji && <Emoji emoji={emoji} size={24} />}
@@ -29,7 +29,7 @@ function BarRow({ label, emoji, valueText, parts }: Bar): ReactElement {
               key={tone}
               style={[
                 styles.part,
-                { width: `${fraction * 100}%`, backgroundColor: colors[TONE_COLOR_NAMES[tone]] },
+                { width: `${fraction * 100}%`, backgroundColor: TONE_COLORS[scheme][tone] },
               ]}
             />
           ))}

@@ -10,6 +10,9 @@ import { MIN_TOUCH_TARGET, SPACING } from '@/lib/theme/metrics';
 /** The calendar cells of a small phone cannot hold their text at 200%. */
 export const MAX_CELL_FONT_SCALE = 1.4;
 
+/** Extends the grid into its container's padding, so that a day is 44 wide on a 320-wide sheet. */
+const GRID_OUTSET = 14;
+
 interface DayGridProps {
   /** A week or a month. */
   range: DateRange;
@@ -53,7 +56,7 @@ export function DayGrid({ range, renderDay }: DayGridProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -SPACING.md },
+  grid: { marginHorizontal: -GRID_OUTSET },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingBottom: SPACING.xs },
   day: { flex: 1, height: MIN_TOUCH_TARGET },

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -9,12 +9,13 @@ interface InsightCardProps {
   sentence: string;
   /** The counts behind the sentence, or what is missing for one. */
   detail?: string;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function InsightCard({ sentence, detail, children }: InsightCardProps): ReactElement {
+export function InsightCard({ sentence, detail, style, children }: InsightCardProps): ReactElement {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       <View style={styles.heading}>
         <Text role="heading" variant="section">
           {sentence}

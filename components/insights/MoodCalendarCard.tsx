@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '@/components/services/useFormatter';
 import { Sheet } from '@/components/ui/Sheet';
@@ -7,12 +7,16 @@ import { describeCalendar } from '@/lib/insights/findings';
 import type { Insights } from '@/lib/insights/insights';
 import { buildCalendarCells, CELL_UNITS, type CalendarCell } from '@/lib/insights/moodCalendar';
 import type { PeriodKind } from '@/lib/insights/periods';
+import { PAGE_GUTTER } from '@/lib/theme/metrics';
 
 import { CELL_DATE_OPTIONS, DayCell, PeriodCell } from './CalendarCells';
 import { DayGrid } from './DayGrid';
 import { InsightCard } from './InsightCard';
 import { openWalk } from './insightsLinks';
 import { WalkRow } from './WalkRow';
+
+/** In a narrower window, seven 44-point days fit only if the card spans the page's gutters. */
+const MIN_INSET_WINDOW_WIDTH = 346;
 
 interface MoodCalendarCardProps {
   insights: Insights;
@@ -30,6 +34,7 @@ export function MoodCalendarCard({
   const [openCell, setOpenCell] = useState<CalendarCell | null>(null);
   const cells = useMemo(() => buildCalendarCells(insights, kind), [insights, kind]);
   const unit = CELL_UNITS[kind];
+  const isNarrow = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
 
   function openDay(cell: CalendarCell): void {
     if (cell.walks.length === 1) openWalk(cell.walks[0]!.id);
@@ -40,6 +45,7 @@ export function MoodCalendarCard({
     <InsightCard
       sentence={describeCalendar(cells, unit, formatter)}
       detail={`Most frequent mood of each ${unit}`}
+      style={isNarrow && styles.fullWidthCard}
     >
       {unit === 'day' ? (
         <DayGrid
@@ -82,5 +88,11 @@ export function MoodCalendarCard({
 }
 
 const styles = StyleSheet.create({
+  fullWidthCard: {
+    marginHorizontal: -PAGE_GUTTER,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
   periodGrid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
 });

@@ -6,10 +6,14 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { Emoji } from '@/components/ui/Emoji';
 import { Text } from '@/components/ui/Text';
 import { createThemedStyles, useTheme } from '@/components/ui/theme';
-import { countMoods } from '@/lib/attachments/moods';
-import type { MoodMarker } from '@/lib/insights/moodMap';
-import { countTones, MOOD_TONES, TONE_COLOR_NAMES, type MoodTone } from '@/lib/insights/moodTones';
-import type { MarkerCluster } from '@/lib/map/markerClusters';
+import type { MoodCount } from '@/lib/attachments/moods';
+import {
+  countTones,
+  MOOD_TONES,
+  sumToneCounts,
+  TONE_COLORS,
+  type MoodTone,
+} from '@/lib/insights/moodTones';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 /** Android clips a marker to its bounds, so this includes the halo and the count. */
@@ -24,15 +28,15 @@ const MAX_SHOWN_COUNT = 99;
  * and has a halo.
  */
 export function MoodClusterMarker({
-  members,
+  moodCounts,
 }: {
-  members: MarkerCluster<MoodMarker>;
+  moodCounts: readonly MoodCount[];
 }): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const emojis = members.map(({ emoji }) => emoji);
-  const toneCounts = countTones(emojis);
-  const isBrighter = toneCounts.brighter > members.length / 2;
+  const { colors, scheme } = useTheme();
+  const toneCounts = countTones(moodCounts);
+  const moodCount = sumToneCounts(toneCounts);
+  const isBrighter = toneCounts.brighter > moodCount / 2;
   const radius = isBrighter ? BRIGHTER_RADIUS : PLAIN_RADIUS;
   const slices = pie<MoodTone>()
     .sort(null)
@@ -56,16 +60,16 @@ export function MoodClusterMarker({
             <Path
               key={slice.data}
               d={buildRingPath(slice) ?? ''}
-              fill={colors[TONE_COLOR_NAMES[slice.data]]}
+              fill={TONE_COLORS[scheme][slice.data]}
             />
           ))}
         </Svg>
       </View>
-      <Emoji emoji={countMoods(emojis)[0]!.mood.emoji} size={radius} />
-      {members.length > 1 && (
+      <Emoji emoji={moodCounts[0]!.mood.emoji} size={radius} />
+      {moodCount > 1 && (
         <View style={[styles.count, { top: halfSize - radius - 6, right: halfSize - radius - 8 }]}>
           <Text variant="labelStrong" allowFontScaling={false}>
-            {members.length > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : members.length}
+            {moodCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : moodCount}
           </Text>
         </View>
       )}

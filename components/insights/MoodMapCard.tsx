@@ -32,7 +32,7 @@ export function MoodMapCard({ insights }: { insights: Insights }): ReactElement 
     walks.length > PREVIEW_WALK_COUNT
       ? `your latest ${PREVIEW_WALK_COUNT} walks`
       : formatCount(walks.length, 'walk');
-  const moodsText = moodMap ? formatCount(moodMap.markers.length, 'mood') : 'Moods';
+  const moodsText = moodMap ? formatCount(moodMap.moodCount, 'mood') : 'Moods';
   return (
     <InsightCard sentence="Where you felt each mood" detail={`${moodsText} along ${walksText}`}>
       <View style={styles.preview}>

@@ -12,7 +12,8 @@ import { MapPanel } from '@/components/ui/MapPanel';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { navigateBack, Screen, ScreenHeader } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { loadMoodMap, type MoodMap, type MoodMarker } from '@/lib/insights/moodMap';
+import { loadMoodMap, type MoodMap } from '@/lib/insights/moodMap';
+import type { MoodSite } from '@/lib/insights/moodSites';
 import { formatDateRange, type DateRange } from '@/lib/insights/periods';
 import { listWalks } from '@/lib/insights/walkQueries';
 import { MIN_TOUCH_TARGET, PAGE_GUTTER, RADIUS, SPACING } from '@/lib/theme/metrics';
@@ -25,14 +26,14 @@ import { ToneLegend } from './ToneLegend';
 function FilledMoodMap({ moodMap, range }: { moodMap: MoodMap; range: DateRange }): ReactElement {
   const formatter = useFormatter();
   const backButtonTop = useSafeAreaInsets().top + SPACING.sm;
-  const [openMarkers, setOpenMarkers] = useState<MoodMarker[]>([]);
-  const { markers, walkCount } = moodMap;
+  const [openSites, setOpenSites] = useState<MoodSite[]>([]);
+  const { moodCount, walkCount } = moodMap;
   return (
     <View style={styles.screen}>
       <MoodMapView
         moodMap={moodMap}
         insets={{ top: backButtonTop + MIN_TOUCH_TARGET, bottom: RADIUS.sheet }}
-        onMarkerPress={setOpenMarkers}
+        onMarkerPress={setOpenSites}
       />
       <IconButton
         icon="chevron-back"
@@ -55,10 +56,10 @@ function FilledMoodMap({ moodMap, range }: { moodMap: MoodMap; range: DateRange 
               {formatDateRange(range, formatter)} · {formatter.formatCount(walkCount, 'walk')}
             </Text>
           </View>
-          {markers.length > 0 ? (
+          {moodCount > 0 ? (
             <>
               <Text variant="supporting">
-                {formatter.formatCount(markers.length, 'mood')} placed. A glow marks where most were
+                {formatter.formatCount(moodCount, 'mood')} placed. A glow marks where most were
                 brighter.
               </Text>
               <ToneLegend />
@@ -71,7 +72,7 @@ function FilledMoodMap({ moodMap, range }: { moodMap: MoodMap; range: DateRange 
           )}
         </ScrollView>
       </MapPanel>
-      <MoodClusterSheet markers={openMarkers} onClose={() => setOpenMarkers([])} />
+      <MoodClusterSheet sites={openSites} onClose={() => setOpenSites([])} />
     </View>
   );
 }

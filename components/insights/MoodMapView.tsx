@@ -1,23 +1,24 @@
+import { sum } from 'd3-array';
 import type { ReactElement } from 'react';
 
 import { RouteMap, type RouteMapProps } from '@/components/map/RouteMap';
-import { countMoods } from '@/lib/attachments/moods';
-import type { MoodMap, MoodMarker } from '@/lib/insights/moodMap';
-import type { MarkerCluster } from '@/lib/map/markerClusters';
+import type { MoodMap } from '@/lib/insights/moodMap';
+import { countSiteMoods, type MoodSite } from '@/lib/insights/moodSites';
 
 import { MoodClusterMarker } from './MoodClusterMarker';
 
-function getClusterLabel(members: MarkerCluster<MoodMarker>): string {
-  const { name } = countMoods(members.map(({ emoji }) => emoji))[0]!.mood;
-  return members.length === 1 ? name : `${members.length} moods, mostly ${name}`;
+function getClusterLabel(sites: readonly MoodSite[]): string {
+  const { name } = countSiteMoods(sites)[0]!.mood;
+  const moodCount = sum(sites, ({ moods }) => moods.length);
+  return moodCount === 1 ? name : `${moodCount} moods, mostly ${name}`;
 }
 
-function renderCluster(members: MarkerCluster<MoodMarker>): ReactElement {
-  return <MoodClusterMarker members={members} />;
+function renderCluster(sites: readonly MoodSite[]): ReactElement {
+  return <MoodClusterMarker moodCounts={countSiteMoods(sites)} />;
 }
 
 type MoodMapViewProps = { moodMap: MoodMap } & Pick<
-  RouteMapProps<MoodMarker>,
+  RouteMapProps<MoodSite>,
   'insets' | 'isInteractive' | 'onMarkerPress'
 >;
 
@@ -27,7 +28,7 @@ export function MoodMapView({ moodMap, ...props }: MoodMapViewProps): ReactEleme
       lineChunks={moodMap.lineChunks}
       lineStyle="muted"
       fitBounds={moodMap.bounds}
-      markers={moodMap.markers}
+      markers={moodMap.sites}
       renderMarker={renderCluster}
       getMarkerLabel={getClusterLabel}
       {...props}

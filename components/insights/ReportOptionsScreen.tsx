@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { useServices } from '@/components/services/servicesContext';
@@ -13,7 +14,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { getCurrentLocalTimeMs } from '@/lib/format/localTime';
 import { getUnitRange, isInRange } from '@/lib/insights/periods';
-import type { ReportFormat } from '@/lib/insights/reportSharing';
+import type { ReportFormat } from '@/lib/insights/reportFile';
 import { countWalks } from '@/lib/insights/walkQueries';
 
 import { openReportPreview, useRangeParams } from './insightsLinks';
@@ -34,6 +35,8 @@ export function ReportOptionsScreen(): ReactElement {
   );
   const [format, setFormat] = useState<ReportFormat>('pdf');
   const [includesNotes, setIncludesNotes] = useState(false);
+  // This screen stays mounted under the preview, and each report must start without notes.
+  useFocusEffect(useCallback(() => setIncludesNotes(false), []));
   const query = useJournalQuery(
     useCallback(() => countWalks(journal.database, range), [journal, range]),
   );

@@ -12,8 +12,9 @@ import { Screen, ScreenFooter, ScreenHeader } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { yieldToEventLoop } from '@/lib/device/eventLoop';
-import { shareReport, type ReportFormat } from '@/lib/insights/reportSharing';
+import { writeReportFile, type ReportFormat } from '@/lib/insights/reportFile';
 import { loadTherapistReport, type TherapistReport } from '@/lib/insights/therapistReport';
+import { shareWhenUnlocked } from '@/lib/sharing/shareDialog';
 import { PAGE_GUTTER, SPACING } from '@/lib/theme/metrics';
 
 import { CsvReportPreview } from './CsvReportPreview';
@@ -31,7 +32,7 @@ function ReportPreview({ report, format }: ReportPreviewProps): ReactElement {
   const share = useAsyncAction(async () => {
     // Lets the spinner draw before a long report is built.
     await yieldToEventLoop();
-    await shareReport(services, report, format, formatter);
+    await shareWhenUnlocked(services, await writeReportFile(services, report, format, formatter));
   }, 'shareFailed');
   return (
     <>

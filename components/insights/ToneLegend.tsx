@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { Emoji } from '@/components/ui/Emoji';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
-import { listToneMoods, TONE_COLOR_NAMES, TONE_LABELS } from '@/lib/insights/moodTones';
+import { listToneMoods, TONE_COLORS, TONE_LABELS } from '@/lib/insights/moodTones';
 import { TONE_DEFINITIONS } from '@/lib/insights/reportText';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 export function ToneLegend(): ReactElement {
-  const { colors } = useTheme();
+  const { scheme } = useTheme();
   return (
     <View style={styles.legend}>
       {TONE_DEFINITIONS.map(({ tone, text }) => (
         <View key={tone} accessible role="group" aria-label={text} style={styles.item}>
           <View style={styles.label}>
-            <View style={[styles.swatch, { backgroundColor: colors[TONE_COLOR_NAMES[tone]] }]} />
+            <View style={[styles.swatch, { backgroundColor: TONE_COLORS[scheme][tone] }]} />
             <Text variant="label" color="onSurfaceVariant">
               {TONE_LABELS[tone]}
             </Text>

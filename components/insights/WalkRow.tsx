@@ -27,7 +27,7 @@ export function WalkRow({ walk, moods, onOpen }: WalkRowProps): ReactElement {
   const details = [
     formatter.formatRelativeDate(walk.localStartedAt, 0),
     formatter.formatTime(walk.localStartedAt, 0),
-    formatter.formatDistance(walk.distanceM),
+    ...(walk.distanceM > 0 ? [formatter.formatDistance(walk.distanceM)] : []),
   ].join(' · ');
   return (
     <Pressable

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { useServices } from '@/components/services/servicesContext';
 import { getCurrentLocalTimeMs } from '@/lib/format/localTime';
 import { createDateRange, getUnitRange, type DateRange } from '@/lib/insights/periods';
-import type { ReportFormat } from '@/lib/insights/reportSharing';
+import type { ReportFormat } from '@/lib/insights/reportFile';
 import type { ReportOptions } from '@/lib/insights/therapistReport';
 
 const rangeParamsSchema = z.object({ from: z.iso.date(), to: z.iso.date() });

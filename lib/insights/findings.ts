@@ -3,6 +3,7 @@ import { max, sum } from 'd3-array';
 
 import type { MoodCount } from '@/lib/attachments/moods';
 import type { Formatter } from '@/lib/format/formatter';
+import { formatList } from '@/lib/format/lists';
 
 import { countChangeTones, type MoodChange } from './insights';
 import type { CalendarCell, CellUnit } from './moodCalendar';
@@ -28,11 +29,6 @@ const CHANGE_PHRASES: Record<MoodTone, string> = {
   middle: 'in much the same mood as you began',
   heavier: 'in a heavier mood than you began',
 };
-
-/** `a`, `a and b`, `a, b and c`. */
-function joinWords(words: readonly string[]): string {
-  return words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
-}
 
 export function describeMoodChanges(
   changes: readonly MoodChange[],
@@ -101,7 +97,7 @@ export function describeMoodCounts(
   }
   return {
     isReady: true,
-    sentence: `You most often felt ${joinWords(names)}`,
+    sentence: `You most often felt ${formatList(names)}`,
     detail: `${names.length > 1 ? 'Each ' : ''}${formatNumber(maxCount)} of ${formatCount(totalCount, 'mood')}`,
   };
 }
@@ -137,13 +133,13 @@ function describeGroups(
   const namedGroups = comparableGroups.filter(
     (group) => isLevel || getBrighterShare(group) === maxShare,
   );
-  const phrases = joinWords(namedGroups.map((group) => group.phrase));
+  const phrases = formatList(namedGroups.map((group) => group.phrase));
   const moodCount = sum(comparableGroups, (group) => sumToneCounts(group.toneCounts));
   const uncomparedLabels = groups
     .filter((group) => group.walkCount > 0 && !isComparable(group))
     .map((group) => group.label.toLowerCase());
   const caveat =
-    uncomparedLabels.length > 0 ? ` Too few to compare: ${joinWords(uncomparedLabels)}.` : '';
+    uncomparedLabels.length > 0 ? ` Too few to compare: ${formatList(uncomparedLabels)}.` : '';
   const levelVerdict = maxShare === 0 ? 'did not come up' : 'were about as common';
   return {
     isReady: true,

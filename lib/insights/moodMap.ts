@@ -1,27 +1,21 @@
-import type { MoodEmoji } from '@/lib/attachments/moods';
 import type { SqlReader } from '@/lib/database/sqlConnection';
 import { createTimeSlicer } from '@/lib/device/timeSlicer';
-import type { MapMarker } from '@/lib/map/markerClusters';
 import { parseRouteBounds, parseThumbnailRuns, type Route } from '@/lib/routes/route';
 import { unwrapLongitude, type Bounds } from '@/lib/track/geodesy';
 import type { SpeedRun } from '@/lib/track/speedRuns';
 
+import { buildMoodSites, type LocatedMood, type MoodSite } from './moodSites';
 import { selectForWalks, type Walk } from './walkQueries';
 
 /** Beyond this many walks, lines are thinned, so that the map's data grows more slowly. */
 const FULL_DETAIL_WALK_COUNT = 200;
 
-export interface MoodMarker extends MapMarker {
-  emoji: MoodEmoji;
-  t: number;
-  walk: Walk;
-}
-
 export interface MoodMap {
   walkCount: number;
   lineChunks: SpeedRun[][];
-  /** In time order. */
-  markers: MoodMarker[];
+  /** Of the moods that have a position. */
+  moodCount: number;
+  sites: MoodSite[];
   /** Null when no walk has a track and no mood has a position. */
   bounds: Bounds | null;
 }
@@ -46,16 +40,16 @@ function mergeBounds(bounds: Bounds | null, [west, south, east, north]: Bounds):
   ];
 }
 
-function listMarkers(walk: Walk): MoodMarker[] {
-  return walk.moods.flatMap(({ id, emoji, t, lat, lon }) =>
-    lat === null || lon === null ? [] : { id, emoji, t, lat, lon, walk },
+function listLocatedMoods(walk: Walk): LocatedMood[] {
+  return walk.moods.flatMap(({ id, emoji, lat, lon }) =>
+    lat === null || lon === null ? [] : { id, emoji, lat, lon, walk },
   );
 }
 
 /** Draws each walk from its thumbnail line, so it reads no track point. */
 export async function loadMoodMap(reader: SqlReader, walks: readonly Walk[]): Promise<MoodMap> {
   const stride = Math.ceil(walks.length / FULL_DETAIL_WALK_COUNT);
-  const markers: MoodMarker[] = [];
+  const moods: LocatedMood[] = [];
   const lineChunks: SpeedRun[][] = [];
   let bounds: Bounds | null = null;
 
@@ -71,11 +65,13 @@ export async function loadMoodMap(reader: SqlReader, walks: readonly Walk[]): Pr
       }
     },
   );
-  await createTimeSlicer().runInBatches(walks.length, (startIndex, endIndex) => {
-    for (const marker of walks.slice(startIndex, endIndex).flatMap(listMarkers)) {
-      markers.push(marker);
-      bounds = mergeBounds(bounds, [marker.lon, marker.lat, marker.lon, marker.lat]);
+  const slicer = createTimeSlicer();
+  await slicer.runInBatches(walks.length, (startIndex, endIndex) => {
+    for (const mood of walks.slice(startIndex, endIndex).flatMap(listLocatedMoods)) {
+      moods.push(mood);
+      bounds = mergeBounds(bounds, [mood.lon, mood.lat, mood.lon, mood.lat]);
     }
   });
-  return { walkCount: walks.length, lineChunks, markers, bounds };
+  const sites = await buildMoodSites(moods, slicer);
+  return { walkCount: walks.length, lineChunks, moodCount: moods.length, sites, bounds };
 }

@@ -1,5 +1,5 @@
-import { getMood, MOODS, type Mood, type MoodEmoji } from '@/lib/attachments/moods';
-import type { ColorName } from '@/lib/theme/colors';
+import { getMood, MOODS, type Mood, type MoodCount, type MoodEmoji } from '@/lib/attachments/moods';
+import { COLORS, type ColorScheme } from '@/lib/theme/colors';
 
 /** The upper, middle and lower part of the mood axis, in that order. */
 export const MOOD_TONES = ['brighter', 'middle', 'heavier'] as const;
@@ -17,10 +17,12 @@ export const CHANGE_LABELS: Record<MoodTone, string> = {
   middle: 'Similar',
 };
 
-export const TONE_COLOR_NAMES: Record<MoodTone, ColorName> = {
-  brighter: 'primary',
-  middle: 'outline',
-  heavier: 'onSurfaceSubtle',
+const { light, dark } = COLORS;
+
+/** In both schemes, heavier moods have the darker grey. */
+export const TONE_COLORS: Record<ColorScheme, Record<MoodTone, string>> = {
+  light: { brighter: light.primary, middle: light.outline, heavier: light.onSurfaceSubtle },
+  dark: { brighter: dark.primary, middle: dark.onSurfaceSubtle, heavier: light.onSurfaceSubtle },
 };
 
 function getValenceTone(valence: number): MoodTone {
@@ -45,9 +47,9 @@ export function createToneCounts(): ToneCounts {
   return { brighter: 0, middle: 0, heavier: 0 };
 }
 
-export function countTones(emojis: readonly MoodEmoji[]): ToneCounts {
+export function countTones(moodCounts: readonly MoodCount[]): ToneCounts {
   const counts = createToneCounts();
-  for (const emoji of emojis) counts[getMoodTone(emoji)]++;
+  for (const { mood, count } of moodCounts) counts[getValenceTone(mood.valence)] += count;
   return counts;
 }
 

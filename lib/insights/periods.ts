@@ -3,8 +3,7 @@ import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 import type { Formatter } from '@/lib/format/formatter';
 import { getDayIndex, getMonthStartMs } from '@/lib/format/localTime';
 
-export const PERIOD_KINDS = ['week', 'month', 'year', 'all'] as const;
-export type PeriodKind = (typeof PERIOD_KINDS)[number];
+export type PeriodKind = 'week' | 'month' | 'year' | 'all';
 export type CalendarUnit = 'day' | 'week' | 'month' | 'year';
 
 /** Whole days in local time (see localTime.ts). `endMs` is exclusive. */

@@ -3,7 +3,7 @@ import { html, type Html } from '@/lib/sharing/html';
 import { buildStatisticsHtml, PAPER_COLORS, type PdfDocument } from '@/lib/sharing/pdfDocument';
 
 import { buildTotals, type Bar } from './chartData';
-import { MOOD_TONES, TONE_COLOR_NAMES } from './moodTones';
+import { MOOD_TONES, TONE_COLORS } from './moodTones';
 import { formatDateRange } from './periods';
 import {
   buildReportCharts,
@@ -16,7 +16,7 @@ import {
 import type { ReportEntry, ReportWalk, TherapistReport } from './therapistReport';
 
 const TONE_STYLES = MOOD_TONES.map(
-  (tone) => `.${tone} { background: ${PAPER_COLORS[TONE_COLOR_NAMES[tone]]}; }`,
+  (tone) => `.${tone} { background: ${TONE_COLORS.light[tone]}; }`,
 ).join('\n');
 
 const STYLES = `

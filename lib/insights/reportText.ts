@@ -73,7 +73,7 @@ export function describeReportWalk(
     }),
     summary: [
       formatter.formatTime(localStartedAt, 0),
-      formatter.formatDistance(distanceM),
+      ...(distanceM > 0 ? [formatter.formatDistance(distanceM)] : []),
       formatDuration(durationS),
     ].join(' · '),
   };

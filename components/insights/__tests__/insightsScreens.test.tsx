@@ -141,7 +141,7 @@ describe('the mood map', () => {
 describe('the report for a therapist', () => {
   const openReportOptions = () => openInsights(WALKS, '/insights/report');
 
-  it('takes its dates from the period on show', async () => {
+  it('takes its dates from the selected period', async () => {
     await openInsights();
     await press('Week', 'radio');
 
@@ -185,6 +185,18 @@ describe('the report for a therapist', () => {
     await press('Preview report');
 
     await expectText('Met Sam');
+  });
+
+  it('switches notes off again for the next report', async () => {
+    await openReportOptions();
+    await press(/^Include my notes/, 'switch');
+    await press('Preview report');
+    await press('Share PDF');
+    await screen.findByRole('button', { name: 'Share PDF', busy: false });
+
+    await press('Back');
+
+    expect(screen.getByRole('switch', { name: /^Include my notes/ })).not.toBeChecked();
   });
 
   it('says so when the file cannot be prepared', async () => {

@@ -1,10 +1,9 @@
 import { parse } from 'papaparse';
 
 import { createFakePdfPrinter } from '@/dev/fakes/fakePdfPrinter';
-import { createFakeShareDialog } from '@/dev/fakes/fakeShareDialog';
 
 import { buildReportCsv } from '../reportCsv';
-import { shareReport, type ReportFormat } from '../reportSharing';
+import { writeReportFile, type ReportFormat } from '../reportFile';
 import { loadTherapistReport } from '../therapistReport';
 import { createJournalWithWalks, formatter, JANUARY, type WalkOptions } from './insightsFixtures';
 
@@ -17,43 +16,48 @@ const PRIVATE_WALK: WalkOptions = {
 };
 
 /** Returns the CSV file's text, or the HTML from which the PDF is printed. */
-async function shareWalk(format: ReportFormat, walk: WalkOptions, includesNotes: boolean) {
+async function exportWalk(format: ReportFormat, walk: WalkOptions, includesNotes: boolean) {
   const { journal, storage } = await createJournalWithWalks([walk]);
   await journal.database.runTransaction((transaction) =>
     transaction.run(`UPDATE attachments SET text = 'Tight chest' WHERE emoji = '😟'`),
   );
   const pdfPrinter = createFakePdfPrinter(storage);
-  const shareDialog = createFakeShareDialog();
   const report = await loadTherapistReport(journal.database, { range: JANUARY, includesNotes });
 
-  await shareReport({ journal, pdfPrinter, shareDialog }, report, format, formatter);
+  const file = await writeReportFile({ journal, pdfPrinter }, report, format, formatter);
 
   return format === 'pdf'
     ? pdfPrinter.printedHtml.at(-1)!
-    : Buffer.from(await storage.readFile(shareDialog.sharedFiles[0]!.uri)).toString();
+    : Buffer.from(await storage.readFile(file.uri)).toString();
 }
 
 describe.each(['pdf', 'csv'] as const)('a %s report', (format) => {
   it('names each mood', async () => {
-    expect(await shareWalk(format, PRIVATE_WALK, false)).toMatch(/Anxious[^]*Calm/);
+    expect(await exportWalk(format, PRIVATE_WALK, false)).toMatch(/Anxious[^]*Calm/);
   });
 
   it('holds no title, description or coordinate, even with notes', async () => {
-    expect(await shareWalk(format, PRIVATE_WALK, true)).not.toMatch(/clinic|school|48\.87|12\.34/);
+    expect(await exportWalk(format, PRIVATE_WALK, true)).not.toMatch(/clinic|school|48\.87|12\.34/);
   });
 
   it('leaves out notes and mood notes by default', async () => {
-    expect(await shareWalk(format, PRIVATE_WALK, false)).not.toMatch(/Met Sam|Tight chest/);
+    expect(await exportWalk(format, PRIVATE_WALK, false)).not.toMatch(/Met Sam|Tight chest/);
   });
 
   it('includes notes and mood notes by choice', async () => {
-    expect(await shareWalk(format, PRIVATE_WALK, true)).toMatch(/Tight chest[^]*Met Sam/);
+    expect(await exportWalk(format, PRIVATE_WALK, true)).toMatch(/Tight chest[^]*Met Sam/);
   });
 });
 
 describe('the PDF', () => {
+  it('states no distance for a walk with no track', async () => {
+    const html = await exportWalk('pdf', { pointCount: 0 }, false);
+
+    expect(html).toMatch(/>9:00 · \d+ min</);
+  });
+
   it('S3: shows markup in a note as text', async () => {
-    const html = await shareWalk('pdf', { notes: ['<img src=x>'] }, true);
+    const html = await exportWalk('pdf', { notes: ['<img src=x>'] }, true);
 
     expect(html).toContain('&lt;img src=x&gt;');
   });
@@ -61,7 +65,7 @@ describe('the PDF', () => {
 
 describe('the CSV', () => {
   it('has a byte-order mark, a header, and rows in local time', async () => {
-    const csv = await shareWalk('csv', { utcOffsetMinutes: 60, moods: ['😌'] }, false);
+    const csv = await exportWalk('csv', { utcOffsetMinutes: 60, moods: ['😌'] }, false);
 
     expect(csv.split('\r\n')).toEqual([
       '\uFEFFWalk,Date,Time,Entry,Mood,Distance (km),Duration (min),Speed (km/h)',
@@ -79,7 +83,7 @@ describe('the CSV', () => {
   });
 
   async function readNoteCell(note: string) {
-    const csv = await shareWalk('csv', { notes: [note] }, true);
+    const csv = await exportWalk('csv', { notes: [note] }, true);
     return parse<{ Note: string }>(csv, { header: true }).data[1]?.Note;
   }
 

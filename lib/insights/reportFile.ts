@@ -3,7 +3,7 @@ import type { Journal } from '@/lib/journal/journal';
 import { writeExportFile } from '@/lib/sharing/exportFile';
 import { writePdfFile } from '@/lib/sharing/pdfDocument';
 import type { PdfPrinter } from '@/lib/sharing/pdfPrinter';
-import type { ShareDialog, SharedFile } from '@/lib/sharing/shareDialog';
+import type { SharedFile } from '@/lib/sharing/shareDialog';
 
 import { buildReportCsv } from './reportCsv';
 import { buildReportPdf } from './reportPdf';
@@ -12,22 +12,17 @@ import type { TherapistReport } from './therapistReport';
 
 export type ReportFormat = 'pdf' | 'csv';
 
-function writeCsvFile(journal: Journal, csv: string): Promise<SharedFile> {
-  return writeExportFile(journal, REPORT_TITLE, 'csv', (uri) =>
-    journal.fileStorage.writeFile(uri, new TextEncoder().encode(csv)),
-  );
-}
-
 /** Takes the report that was previewed, so that the file holds nothing that the user has not seen. */
-export async function shareReport(
-  services: { journal: Journal; pdfPrinter: PdfPrinter; shareDialog: ShareDialog },
+export function writeReportFile(
+  services: { journal: Journal; pdfPrinter: PdfPrinter },
   report: TherapistReport,
   format: ReportFormat,
   formatter: Formatter,
-): Promise<void> {
-  const file =
-    format === 'pdf'
-      ? await writePdfFile(services, buildReportPdf(report, formatter))
-      : await writeCsvFile(services.journal, buildReportCsv(report, formatter.units));
-  await services.shareDialog.shareFile(file);
+): Promise<SharedFile> {
+  if (format === 'pdf') return writePdfFile(services, buildReportPdf(report, formatter));
+  const { journal } = services;
+  const csvBytes = new TextEncoder().encode(buildReportCsv(report, formatter.units));
+  return writeExportFile(journal, REPORT_TITLE, 'csv', (uri) =>
+    journal.fileStorage.writeFile(uri, csvBytes),
+  );
 }
