@@ -45,7 +45,7 @@ export function MoodCalendarCard({
     <InsightCard
       sentence={describeCalendar(cells, unit, formatter)}
       detail={`Most frequent mood of each ${unit}`}
-      style={isNarrow && styles.fullWidthCard}
+      style={unit === 'day' && isNarrow && styles.fullWidthCard}
     >
       {unit === 'day' ? (
         <DayGrid

@@ -28,11 +28,11 @@ export function WalkRow({ walk, moods, onOpen }: WalkRowProps): ReactElement {
     formatter.formatRelativeDate(walk.localStartedAt, 0),
     formatter.formatTime(walk.localStartedAt, 0),
     ...(walk.distanceM > 0 ? [formatter.formatDistance(walk.distanceM)] : []),
-  ].join(' · ');
+  ];
   return (
     <Pressable
       role="button"
-      aria-label={[walk.title, details, mood?.name].filter(Boolean).join(', ')}
+      aria-label={[walk.title, ...details, mood?.name].filter(Boolean).join(', ')}
       onPress={() => {
         onOpen();
         openWalk(walk.id);
@@ -51,7 +51,8 @@ export function WalkRow({ walk, moods, onOpen }: WalkRowProps): ReactElement {
           {walk.title}
         </Text>
         <Text variant="supporting" color="onSurfaceVariant">
-          {details}
+          {/* A line may break only between two details. */}
+          {details.map((detail) => detail.replaceAll(' ', '\u00a0')).join(' · ')}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />

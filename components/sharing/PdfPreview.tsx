@@ -57,9 +57,9 @@ export function PdfPreview({ summary }: { summary: RouteSummary }): ReactElement
       <View style={styles.statistics}>
         {listPdfStatistics(summary).map(({ label, value, unit }) => (
           <View key={label} style={styles.statistic}>
-            <FixedText variant="cardTitle">{unit ? `${value} ${unit}` : value}</FixedText>
+            <FixedText variant="cardTitle">{value}</FixedText>
             <FixedText variant="label" color="onSurfaceVariant">
-              {label}
+              {unit ? `${label}, ${unit}` : label}
             </FixedText>
           </View>
         ))}

@@ -7,8 +7,10 @@ import type { TherapistReport } from './therapistReport';
 
 /** Papa Parse's default pattern misses a formula that spans lines or follows a space. */
 const FORMULA_PATTERN = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
-/** A note such as `3/10` or `007`, which a spreadsheet would turn into a date or a number. */
-const NUMERIC_TEXT_PATTERN = /^\d[\d\s/.,:%-]*$/;
+/** The words that a spreadsheet accepts inside a number, a time or a date. */
+const VALUE_WORD_PATTERN =
+  /^(e|[ap]m?|jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?)$/i;
+const BOOLEAN_PATTERN = /^(true|false)$/i;
 /** Excel reads a CSV file as UTF-8 only when it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -26,6 +28,13 @@ function formatIsoDateAndTime(localTimeMs: number): [date: string, time: string]
 
 function roundTo(value: number, fractionDigitCount: number): number {
   return Number(value.toFixed(fractionDigitCount));
+}
+
+/** Marks as text a note such as `3/10`, `007` or `5 pm`, which a spreadsheet would convert. */
+function escapeValueText(note: string): string {
+  const words = note.match(/\p{L}+/gu) ?? [];
+  const isNumeric = /\d/.test(note) && words.every((word) => VALUE_WORD_PATTERN.test(word));
+  return isNumeric || BOOLEAN_PATTERN.test(note) ? `'${note}` : note;
 }
 
 /** One row for each walk, followed by one for each of its moods and notes. */
@@ -64,7 +73,7 @@ export function buildReportTable(
       '',
       '',
       speedMps === null ? '' : roundTo((speedMps * 3600) / metresPerUnit, 1),
-      ...(includesNotes ? [text?.replace(NUMERIC_TEXT_PATTERN, "'$&") ?? ''] : []),
+      ...(includesNotes ? [escapeValueText(text ?? '')] : []),
     ]),
   ]);
   return { columnNames, rows };

@@ -94,6 +94,17 @@ describe('the CSV', () => {
     },
   );
 
+  it.each(['1e5', '.5', '£5', '(3)', '5 pm', '3 May', 'True'])(
+    'keeps a spreadsheet from converting the note %j',
+    async (note) => {
+      expect(await readNoteCell(note)).toBe(`'${note}`);
+    },
+  );
+
+  it('adds no apostrophe to a sentence that starts with a number', async () => {
+    expect(await readNoteCell('2 herons')).toBe('2 herons');
+  });
+
   it('keeps commas, quotes, line breaks and accents in one cell', async () => {
     const note = 'Café, "rain";\n2 herons 🌧️';
 
