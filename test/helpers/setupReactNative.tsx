@@ -1,6 +1,10 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
+
+// The library's own clean-up yields before it unmounts, which lets a timer fire outside act().
+afterEach(cleanupAsync);
 
 // Real SQLite and real screens are slow on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
