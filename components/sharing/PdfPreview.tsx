@@ -57,9 +57,12 @@ export function PdfPreview({ summary }: { summary: RouteSummary }): ReactElement
       <View style={styles.statistics}>
         {listPdfStatistics(summary).map(({ label, value, unit }) => (
           <View key={label} style={styles.statistic}>
-            <FixedText variant="cardTitle">{value}</FixedText>
+            <FixedText variant="cardTitle">
+              {value}
+              {unit && <FixedText variant="label"> {unit}</FixedText>}
+            </FixedText>
             <FixedText variant="label" color="onSurfaceVariant">
-              {unit ? `${label}, ${unit}` : label}
+              {label}
             </FixedText>
           </View>
         ))}
@@ -117,7 +120,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: PAPER_COLORS.outlineVariant,
   },
-  statistic: { flexGrow: 1, alignItems: 'center' },
+  statistic: { flex: 1, alignItems: 'center' },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chip: {
     paddingHorizontal: SPACING.md,
