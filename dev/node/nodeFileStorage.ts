@@ -1,13 +1,13 @@
-import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { crc32 } from 'node:zlib';
+import { MessageChannel, Worker } from 'node:worker_threads';
 
 import type { FileChecksums, FileStorage } from '@/lib/device/fileStorage';
 
-const CHUNK_SIZE_BYTES = 1024 * 1024;
+let checksumWorker: Worker | undefined;
 
 async function prepareFilePath(uri: string): Promise<string> {
   const filePath = fileURLToPath(uri);
@@ -16,20 +16,15 @@ async function prepareFilePath(uri: string): Promise<string> {
 }
 
 async function computeChecksums(uri: string): Promise<FileChecksums> {
-  const handle = await fs.open(fileURLToPath(uri));
-  try {
-    const buffer = Buffer.allocUnsafe(Math.min(CHUNK_SIZE_BYTES, (await handle.stat()).size + 1));
-    const hash = createHash('sha256');
-    let checksum = 0;
-    for (;;) {
-      const { bytesRead } = await handle.read(buffer, 0, buffer.length);
-      if (bytesRead === 0) return { sha256: hash.digest('hex'), crc32: checksum };
-      hash.update(buffer.subarray(0, bytesRead));
-      checksum = crc32(buffer.subarray(0, bytesRead), checksum);
-    }
-  } finally {
-    await handle.close();
-  }
+  checksumWorker ??= new Worker(path.join(__dirname, 'checksumWorker.js'), { execArgv: [] });
+  // The reply port keeps the process alive during a request; an idle worker must not.
+  checksumWorker.unref();
+  const { port1: receivingPort, port2: replyPort } = new MessageChannel();
+  checksumWorker.postMessage({ filePath: fileURLToPath(uri), replyPort }, [replyPort]);
+  const [{ checksums, error }] = await once(receivingPort, 'message');
+  receivingPort.close();
+  if (error) throw error;
+  return checksums;
 }
 
 /** Real files under `rootDirectory`, in place of expo-file-system and the device-storage module. */
