@@ -1,7 +1,6 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
 import { gzipSync } from 'fflate';
 
+import { expoCrypto } from '@/adapters/device/expoCrypto';
 import type { FileStorage } from '@/lib/device/fileStorage';
 
 const CACHE_NAME = 'files';
@@ -82,6 +81,6 @@ export const browserFileStorage: FileStorage = {
   },
   async computeChecksums(uri) {
     const bytes = await readBytes(await readBlob(uri));
-    return { sha256: bytesToHex(sha256(bytes)), crc32: computeCrc32(bytes) };
+    return { sha256: await expoCrypto.computeSha256(bytes), crc32: computeCrc32(bytes) };
   },
 };

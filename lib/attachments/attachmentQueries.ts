@@ -1,6 +1,6 @@
 import type { SqlReader, SqlWriter } from '@/lib/database/sqlConnection';
 import { insertRows, selectFirst } from '@/lib/database/statements';
-import { normalizeSearchText } from '@/lib/routes/searchText';
+import { foldCaseAndAccents } from '@/lib/routes/searchText';
 
 import type { Attachment } from './attachment';
 
@@ -37,7 +37,7 @@ export function insertAttachments(
     thumbnail_uri: attachment.thumbnailUri,
     duration_s: attachment.durationS,
     text: attachment.text,
-    search_text: attachment.text && normalizeSearchText(attachment.text),
+    search_text: attachment.text && foldCaseAndAccents(attachment.text),
     emoji: attachment.emoji,
     origin: attachment.origin,
     asset_id: attachment.assetId,

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { commitJournalChange, type Journal } from '@/lib/journal/journal';
 import { requireRoute, setRouteUpdatedAt } from '@/lib/routes/routeQueries';
 import { countCharacters } from '@/lib/routes/routeText';
-import { normalizeSearchText } from '@/lib/routes/searchText';
+import { foldCaseAndAccents } from '@/lib/routes/searchText';
 
 import { DEFAULT_ATTACHMENT_FIELDS, MAX_NOTE_LENGTH, type Attachment } from './attachment';
 import { insertAttachment, runAttachmentWrite, type AttachmentTarget } from './attachmentWrites';
@@ -78,7 +78,7 @@ export async function editTextEntry(
     commitJournalChange(journal, async (transaction) => {
       await transaction.run(
         'UPDATE attachments SET emoji = ?, text = ?, search_text = ? WHERE id = ? AND kind = ?',
-        [emoji, text, text && normalizeSearchText(text), id, kind],
+        [emoji, text, text && foldCaseAndAccents(text), id, kind],
       );
       await setRouteUpdatedAt(transaction, routeId, journal.clock.getTimeMs());
     }),

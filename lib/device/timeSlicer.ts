@@ -1,6 +1,7 @@
 import { yieldToEventLoop } from './eventLoop';
 
-const TIME_SLICE_MS = 20;
+/** Short enough that two computations in a row, each with its own slicer, block under 50 ms. */
+const TIME_SLICE_MS = 12;
 
 /** Keeps a long computation from blocking the JS thread, and lets the user cancel it. */
 export interface TimeSlicer {

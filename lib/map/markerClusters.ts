@@ -5,7 +5,7 @@ import type { Position } from '@/lib/track/trackPoint';
 import { createProjector, TILE_SIZE, type MapCamera, type Size } from './camera';
 
 /** In layout points: markers that are closer than one touch target are merged. */
-export const CLUSTER_RADIUS = 44;
+const CLUSTER_RADIUS = 44;
 /** In layout points: markers this far outside the view are mounted, ready for a short pan. */
 const VISIBILITY_MARGIN = 96;
 

@@ -3,7 +3,7 @@ import { insertRows, selectFirst } from '@/lib/database/statements';
 import { AppError } from '@/lib/errors/appError';
 
 import type { Route } from './route';
-import { normalizeSearchText } from './searchText';
+import { foldCaseAndAccents } from './searchText';
 
 export const ROUTE_COLUMNS = `id, title, description, started_at AS startedAt, ended_at AS endedAt,
   utc_offset_minutes AS utcOffsetMinutes, status, distance_m AS distanceM, moving_s AS movingS,
@@ -35,7 +35,7 @@ function convertToColumns(route: Route): Record<string, SqlValue> {
     thumbnail_json: route.thumbnailJson,
     created_at: route.createdAt,
     updated_at: route.updatedAt,
-    search_text: normalizeSearchText(`${route.title}\n${route.description ?? ''}`),
+    search_text: foldCaseAndAccents(`${route.title}\n${route.description ?? ''}`),
   };
 }
 

@@ -11,7 +11,7 @@ import {
   type RouteCondition,
   type RouteSummary,
 } from './routeList';
-import { normalizeSearchText } from './searchText';
+import { foldCaseAndAccents } from './searchText';
 
 const ROUTES_PER_SLICE = 500;
 /** The words shown before the one that matched. */
@@ -52,7 +52,7 @@ function buildMoodCondition(emoji: MoodEmoji): RouteCondition {
 
 function cutExcerpt(text: string, term: string): string | null {
   const words = splitWords(text);
-  const matchIndex = words.findIndex((word) => normalizeSearchText(word).includes(term));
+  const matchIndex = words.findIndex((word) => foldCaseAndAccents(word).includes(term));
   if (matchIndex < 0) return null;
   const startIndex = Math.max(0, matchIndex - EXCERPT_LEADING_WORD_COUNT);
   return (startIndex > 0 ? '… ' : '') + words.slice(startIndex).join(' ');
@@ -64,7 +64,7 @@ async function findExcerpt(
   route: RouteSummary,
   terms: string[],
 ): Promise<string | null> {
-  const term = terms.find((candidate) => !normalizeSearchText(route.title).includes(candidate));
+  const term = terms.find((candidate) => !foldCaseAndAccents(route.title).includes(candidate));
   if (!term) return null;
   const note = await selectFirst<{ text: string }>(
     reader,
@@ -99,7 +99,7 @@ export async function searchRoutes(
   query: SearchQuery,
   request: PageRequest,
 ): Promise<SearchResult[]> {
-  const terms = splitWords(normalizeSearchText(query.text));
+  const terms = splitWords(foldCaseAndAccents(query.text));
   const moodConditions = query.emoji ? [buildMoodCondition(query.emoji)] : [];
   const routes = await scanRoutes(reader, request, [
     ...moodConditions,

@@ -12,7 +12,7 @@ const LETTER_EQUIVALENTS: Record<string, string> = {
 };
 
 /** Removes case and accents. Applied to stored text and to a query alike. */
-export function normalizeSearchText(text: string): string {
+export function foldCaseAndAccents(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()

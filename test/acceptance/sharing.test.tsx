@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { parseGpx } from '@/lib/sharing/__tests__/sharingFixture';
+import { parseGpxXml } from '@/lib/sharing/__tests__/sharingFixture';
 import { press, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
@@ -18,7 +18,7 @@ it('acceptance 12: opens the share dialog with a valid GPX file', async () => {
   const [{ uri, mimeType }] = device.shareDialog.sharedFiles;
   expect(uri).toMatch(/\/Ambleline-Morning-walk\.gpx$/);
   expect(mimeType).toBe('application/gpx+xml');
-  const gpx = parseGpx(new TextDecoder().decode(await device.storage.readFile(uri)));
+  const gpx = parseGpxXml(new TextDecoder().decode(await device.storage.readFile(uri)));
   expect(gpx).toMatchObject({ version: '1.1', xmlns: 'http://www.topografix.com/GPX/1/1' });
   expect(gpx.trk.trkseg[0].trkpt).toHaveLength(points.length);
 });

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createSyntheticRoute } from '@/dev/fakes/syntheticRoute';
-import { parseGpx } from '@/lib/sharing/__tests__/sharingFixture';
+import { parseGpxXml } from '@/lib/sharing/__tests__/sharingFixture';
 
 import { UsageError } from '../command';
 import { runExportRoute } from '../exportRoute';
@@ -37,7 +37,7 @@ describe('export-route', () => {
   it('writes the titled route as GPX into a new directory', async () => {
     await exportTrace('--title', 'Tom & Jo');
 
-    expect(parseGpx(String(await readOutput('route.gpx'))).trk.name).toBe('Tom & Jo');
+    expect(parseGpxXml(String(await readOutput('route.gpx'))).trk.name).toBe('Tom & Jo');
   });
 
   it.each(['package.zip', 'backup.zip'])('puts the video unchanged in %s', async (fileName) => {

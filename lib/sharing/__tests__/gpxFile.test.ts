@@ -7,7 +7,7 @@ import {
   createSharingFixture,
   createWalk,
   createWalkThrough,
-  parseGpx,
+  parseGpxXml,
   type SharingFixture,
 } from './sharingFixture';
 
@@ -46,13 +46,15 @@ describe('writeGpxFile', () => {
   });
 
   it('S1: writes one trkseg for each segment', async () => {
-    const gpx = parseGpx(await exportGpxText(createTwoSegmentWalk()));
+    const gpx = parseGpxXml(await exportGpxText(createTwoSegmentWalk()));
 
     expect(gpx.trk.trkseg.map(({ trkpt }: { trkpt: [] }) => trkpt.length)).toEqual([2, 2]);
   });
 
   it('S1: writes a UTC time on every point', async () => {
-    const gpx = parseGpx(await exportGpxText(createWalk({ pointCount: 2, utcOffsetMinutes: 780 })));
+    const gpx = parseGpxXml(
+      await exportGpxText(createWalk({ pointCount: 2, utcOffsetMinutes: 780 })),
+    );
 
     expect(gpx.trk.trkseg[0].trkpt).toMatchObject([
       { time: '2027-01-09T09:00:00.000Z' },
@@ -73,7 +75,7 @@ describe('writeGpxFile', () => {
   });
 
   it('S3: keeps markup in a title as text', async () => {
-    const gpx = parseGpx(await exportGpxText(createWalk({ title: 'Tom & Jo <3' })));
+    const gpx = parseGpxXml(await exportGpxText(createWalk({ title: 'Tom & Jo <3' })));
 
     expect(gpx.trk.name).toBe('Tom & Jo <3');
   });
@@ -81,13 +83,13 @@ describe('writeGpxFile', () => {
   it('S3: replaces a character that XML cannot hold', async () => {
     const content = createWalk({ notes: ['One\u000Btwo <img src=x>'] });
 
-    const gpx = parseGpx(await exportGpxText(content, { includesNotes: true }));
+    const gpx = parseGpxXml(await exportGpxText(content, { includesNotes: true }));
 
     expect(gpx.wpt[0].desc).toBe('One two <img src=x>');
   });
 
   it('S4: leaves the title unchanged inside the file', async () => {
-    const gpx = parseGpx(await exportGpxText(createWalk({ title: 'Rain 🌧️ 3/4: A>B' })));
+    const gpx = parseGpxXml(await exportGpxText(createWalk({ title: 'Rain 🌧️ 3/4: A>B' })));
 
     expect(gpx.metadata.name).toBe('Rain 🌧️ 3/4: A>B');
   });
@@ -95,7 +97,7 @@ describe('writeGpxFile', () => {
   it('writes moods but no note by default', async () => {
     const content = createWalk({ moods: ['😌'], notes: ['Secret'] });
 
-    expect(parseGpx(await exportGpxText(content)).wpt).toMatchObject([{ name: '😌 Calm' }]);
+    expect(parseGpxXml(await exportGpxText(content)).wpt).toMatchObject([{ name: '😌 Calm' }]);
   });
 
   it('writes no waypoint for a mood at a hidden end', async () => {

@@ -10,7 +10,7 @@ import {
   createSharingFixture,
   createWalk,
   HOME,
-  parseGpx,
+  parseGpxXml,
   type SharingFixture,
 } from './sharingFixture';
 
@@ -202,7 +202,7 @@ describe('writeRoutePackage', () => {
 
       const { data, readEntry } = await exportPackage(content, { hidesEnds: true });
 
-      const gpx = parseGpx(readEntry('route.gpx'));
+      const gpx = parseGpxXml(readEntry('route.gpx'));
       const records: Position[] = [
         ...data.points,
         ...data.attachments,

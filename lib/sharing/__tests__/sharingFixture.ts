@@ -44,7 +44,7 @@ export function createWalkThrough(
   return { ...content, route: { ...content.route, endedAt, ...totals }, points };
 }
 
-export function parseGpx(text: string) {
+export function parseGpxXml(text: string) {
   const parser = new XMLParser({
     ignoreAttributes: false,
     attributeNamePrefix: '',
