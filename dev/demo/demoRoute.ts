@@ -17,8 +17,8 @@ import type { DemoEvent, DemoWalk } from './demoWalks';
 import { simulateWalk } from './walkSimulation';
 
 const POINT_INTERVAL_S = 8;
-/** A walk planned for later today is moved back so that it ended this long ago. */
-const MIN_AGE_MS = 10 * millisecondsInMinute;
+/** The newest walk ends by 9:30. Before then, every walk is dated a day earlier. */
+const DAY_START_MS = (9 * 60 + 30) * millisecondsInMinute;
 
 type DemoPoint = TrackPoint & { fraction: number };
 
@@ -49,23 +49,18 @@ function buildTrack(walk: DemoWalk): { points: DemoPoint[]; pauses: PauseInterva
   return { points, pauses };
 }
 
-function computeStartTimeMs(
-  { daysAgo, startTime }: DemoWalk,
-  durationMs: number,
-  clock: Clock,
-): number {
+function computeStartTimeMs({ daysAgo, startTime }: DemoWalk, clock: Clock): number {
   const [hours, minutes] = startTime.split(':').map(Number) as [number, number];
   const localTimeMs =
-    (getDayIndex(getCurrentLocalTimeMs(clock)) - daysAgo) * millisecondsInDay +
+    (getDayIndex(getCurrentLocalTimeMs(clock) - DAY_START_MS) - daysAgo) * millisecondsInDay +
     (hours * 60 + minutes) * millisecondsInMinute;
-  const timeMs = localTimeMs - clock.getUtcOffsetMinutes(localTimeMs) * millisecondsInMinute;
-  return Math.min(timeMs, clock.getTimeMs() - MIN_AGE_MS - durationMs);
+  return localTimeMs - clock.getUtcOffsetMinutes(localTimeMs) * millisecondsInMinute;
 }
 
 export function buildDemoRoute(routeId: string, walk: DemoWalk, clock: Clock): DemoRoute {
   const track = buildTrack(walk);
   const durationMs = track.points.at(-1)!.t;
-  const startedAt = computeStartTimeMs(walk, durationMs, clock);
+  const startedAt = computeStartTimeMs(walk, clock);
   const endedAt = startedAt + durationMs;
   const points = track.points.map((point) => ({ ...point, t: startedAt + point.t }));
   const pauses = track.pauses.map((pause) => ({

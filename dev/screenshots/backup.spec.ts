@@ -37,7 +37,9 @@ test('Backup and restore', async ({ page }) => {
   await openApp(page, { hasDemoJournal: true, path: '/settings' });
   await page.evaluate(async () => {
     const { settings, journal, fileStorage } = ambleline.services;
-    await settings.updateSettings({ lastBackupAt: Date.now() - 5 * 86_400_000 });
+    await settings.updateSettings({
+      lastBackupAt: ambleline.device.clock.getTimeMs() - 5 * 86_400_000,
+    });
     const [photo] = await journal.database.selectAll<{ path: string }>(
       `SELECT file_uri AS path FROM attachments WHERE kind = 'photo'`,
     );

@@ -39,7 +39,12 @@ test('Routes on the free tier, with long titles', async ({ page }) => {
   await page.evaluate(
     (title) =>
       ambleline.insertSyntheticRoutes([
-        { id: 'a', title, startedAt: Date.now() - 3_600_000, moods: ['😌'] },
+        {
+          id: 'a',
+          title,
+          startedAt: ambleline.device.clock.getTimeMs() - 3_600_000,
+          moods: ['😌'],
+        },
         { id: 'b', title, startedAt: Date.UTC(2024, 8, 28), pointCount: 3000, moods: ['🥰'] },
         { id: 'c', title: 'No track', startedAt: Date.UTC(2024, 8, 2), pointCount: 0 },
       ]),

@@ -23,7 +23,7 @@ export function createPreviewConfig({
   browserFlags = [],
 } = {}): PlaywrightTestConfig {
   return {
-    timeout: 180_000,
+    timeout: 420_000,
     expect: { timeout: 30_000 },
     workers: 1,
     reporter: 'list',

@@ -1,7 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-const LAUNCH_TIMEOUT_MS = 150_000;
+/** What the simulated phone's clock reads at launch, so that no result depends on the date. */
+const PREVIEW_TIME_MS = Date.UTC(2027, 0, 10, 10);
+
+/** The first launch waits for Metro to build the bundle. */
+const LAUNCH_TIMEOUT_MS = 300_000;
 /** Longer than the longest animation. */
 const SETTLE_DURATION_MS = 450;
 
@@ -46,7 +50,11 @@ export async function openApp(
   await setSafeAreaInsets(page);
   await page.goto('/');
   await waitForLaunch(page);
-  await page.evaluate(() => ambleline.previewState.setState({ simulationSpeed: 0 }));
+  await page.evaluate(
+    (timeMs) =>
+      ambleline.previewState.setState({ simulationSpeed: 0, clockOffsetMs: timeMs - Date.now() }),
+    PREVIEW_TIME_MS,
+  );
   const { fontScale = 1 } = baseTest.info().project.metadata;
   await page.evaluate((scale) => ambleline.setFontScale(scale), fontScale);
   if (isFreshInstall) return;
