@@ -4,7 +4,7 @@ import { openApp, test } from '@/test/helpers/preview';
 
 import { takeScreenshot } from './takeScreenshot';
 
-const LONG_TITLE = 'A very long way round the reservoir with Grandma, the dog and too much rain';
+const LONG_TITLE = 'A very long way round the reservoir in the wind, the mud and far too much rain';
 const LONG_NOTE = 'Kept going over what I should have said, until the rain drowned it out. '.repeat(
   4,
 );
