@@ -20,7 +20,7 @@ const OUTCOME_MESSAGES = {
   pending: null,
   cancelled: 'Purchase cancelled. You have not been charged.',
   refused: getMessageForCode('purchaseRefused'),
-  notOwned: 'The store found no purchase to restore for this account.',
+  notOwned: 'The store found no purchase to restore. Check your connection and your store account.',
 };
 
 interface PurchaseControlsProps {
