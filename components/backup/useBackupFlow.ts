@@ -73,7 +73,7 @@ export function useBackupFlow(): BackupFlow {
   }
 
   /** Frees the archive's space, unless an app that it was shared with may still be reading it. */
-  function close(): void {
+  function closeFlow(): void {
     setStep({ name: 'closed' });
     if (!('backup' in step) || step.backup.uri === sharedUriRef.current) return;
     const { uri } = step.backup;
@@ -88,6 +88,6 @@ export function useBackupFlow(): BackupFlow {
     sharing: useAsyncAction(shareBackup, 'shareFailed'),
     setStep,
     confirmSaved,
-    close,
+    close: closeFlow,
   };
 }

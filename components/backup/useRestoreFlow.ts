@@ -59,7 +59,7 @@ export function useRestoreFlow(): RestoreFlow {
     else finishWith({ name: 'closed' });
   }
 
-  async function restore(backup: InspectedBackup, mode: RestoreMode): Promise<void> {
+  async function runRestore(backup: InspectedBackup, mode: RestoreMode): Promise<void> {
     setStep({ name: 'restoring' });
     const result = await operation.run((options) => restoreBackup(services, backup, mode, options));
     if (result) finishWith({ name: 'done', result });
@@ -73,7 +73,7 @@ export function useRestoreFlow(): RestoreFlow {
       if (step.name === 'preview') setStep({ ...step, isConfirmingReplace });
     },
     chooseFile: () => void action.run(chooseFile),
-    restore: (backup, mode) => void action.run(() => restore(backup, mode)),
+    restore: (backup, mode) => void action.run(() => runRestore(backup, mode)),
     close: () => finishWith({ name: 'closed' }),
   };
 }

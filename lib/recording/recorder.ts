@@ -131,7 +131,7 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
     return nextSession !== null;
   }
 
-  async function start(): Promise<boolean> {
+  async function startRecording(): Promise<boolean> {
     if (getSession()) return false;
     const currentSettings = settings.store.getState();
     await assertCanAddRoute(database, currentSettings);
@@ -145,7 +145,7 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
     return true;
   }
 
-  async function resume(): Promise<boolean> {
+  async function resumeRecording(): Promise<boolean> {
     const session = getSessionIf('interrupted', 'stopped');
     if (!session) return applyCommand(resumeSession);
     const resumedSession = session.end
@@ -161,7 +161,7 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
     return true;
   }
 
-  async function stop(): Promise<boolean> {
+  async function stopRecording(): Promise<boolean> {
     const session = getSessionIf('interrupted');
     if (!session) {
       return applyCommand((active) => endSession(active, active.clock.observedAt, 'user'));
@@ -171,7 +171,7 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
     return true;
   }
 
-  async function save(text?: RouteText): Promise<string | null> {
+  async function saveRoute(text?: RouteText): Promise<string | null> {
     const session = getSessionIf('stopped');
     if (!session) return null;
     // A walk that had the full version is saved even if the unlock has been lost since.
@@ -186,7 +186,7 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
     return session.routeId;
   }
 
-  async function discard(): Promise<boolean> {
+  async function discardRoute(): Promise<boolean> {
     const session = getSessionIf('stopped');
     if (!session) return false;
     await deleteRoute(journal, session.routeId);
@@ -243,13 +243,13 @@ export async function createRecorder(dependencies: RecorderDependencies): Promis
 
   return {
     store,
-    start: () => enqueue(start),
+    start: () => enqueue(startRecording),
     pause: (source) => enqueue(() => applyCommand((session) => pauseSession(session, source))),
-    resume: () => enqueue(resume),
-    stop: () => enqueue(stop),
-    save: (text) => enqueue(save, text),
-    stopAndSave: () => enqueue(() => stop().then(() => save())),
-    discard: () => enqueue(discard),
+    resume: () => enqueue(resumeRecording),
+    stop: () => enqueue(stopRecording),
+    save: (text) => enqueue(saveRoute, text),
+    stopAndSave: () => enqueue(() => stopRecording().then(() => saveRoute())),
+    discard: () => enqueue(discardRoute),
     ingestLocationFixes: (fixes) => enqueue(ingestLocationFixes, fixes),
     checkTime: () => enqueue(checkTime),
     refreshLocation: () => enqueue(synchronizeLocationUpdates),

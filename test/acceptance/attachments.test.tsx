@@ -2,19 +2,19 @@ import { act, screen } from '@testing-library/react-native';
 
 import { computeDistanceM } from '@/lib/track/geodesy';
 import { chooseFromAddMenu, startAttachmentWalk, stopWalk } from '@/test/helpers/attachmentWalk';
-import { press } from '@/test/helpers/renderApp';
+import { pressControl } from '@/test/helpers/renderApp';
 
 it('acceptance 6: opens the paywall for Audio on the free tier, while Photo and Mood work', async () => {
   const { listRouteAttachments } = await startAttachmentWalk({ fullUnlocked: false });
 
   await chooseFromAddMenu('Audio');
   expect(await screen.findByText('Keep the sound of your walk')).toBeOnTheScreen();
-  await press('Not now');
+  await pressControl('Not now');
 
-  await press(/^Photo,/);
+  await pressControl(/^Photo,/);
   await chooseFromAddMenu('Mood');
-  await press('Calm', 'radio');
-  await press('Save mood');
+  await pressControl('Calm', 'radio');
+  await pressControl('Save mood');
   expect(await listRouteAttachments()).toMatchObject([{ kind: 'photo' }, { kind: 'mood' }]);
 });
 
@@ -28,8 +28,8 @@ it('acceptance 7: shows a system camera photo in the Timeline as auto-added, at 
   await walkFor(120);
   await act(async () => lifecycle.setState('active'));
   await stopWalk();
-  await press('Save');
-  await press('Timeline', 'tab');
+  await pressControl('Save');
+  await pressControl('Timeline', 'tab');
 
   expect(
     await screen.findByRole('button', { name: /^Photo, Auto-added, 0?8:13 · 0\.08 km$/ }),

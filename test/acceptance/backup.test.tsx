@@ -7,7 +7,7 @@ import {
   flipBitIn,
   insertRouteWithPhoto,
 } from '@/test/helpers/backupHelpers';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 
 it('acceptance 9: returns 3 routes with their media after backup, delete all and restore', async () => {
@@ -18,20 +18,20 @@ it('acceptance 9: returns 3 routes with their media after backup, delete all and
   const expectedSnapshot = await captureSnapshot(device.journal);
   await renderApp(device, { path: '/settings' });
 
-  await press(/^Backup/);
-  await press('Make a backup');
-  await press('Save to a folder');
-  await press('Done');
-  await press('Delete all routes');
-  await press('Delete 3 routes');
+  await pressControl(/^Backup/);
+  await pressControl('Make a backup');
+  await pressControl('Save to a folder');
+  await pressControl('Done');
+  await pressControl('Delete all routes');
+  await pressControl('Delete 3 routes');
   expect(device.listMediaPaths()).toEqual([]);
 
   device.documentPicker.documentToPick = device.documentPicker.savedDocuments[0]!;
-  await press(/^Restore, From a backup/);
+  await pressControl(/^Restore, From a backup/);
   expect(await screen.findByText('3 routes')).toBeOnTheScreen();
-  await press('Restore');
-  await press('Done');
-  await press('Back');
+  await pressControl('Restore');
+  await pressControl('Done');
+  await pressControl('Back');
 
   expect(await screen.findAllByRole('button', { name: /^Walk [abc]/ })).toHaveLength(3);
   expect(await captureSnapshot(device.journal)).toEqual(expectedSnapshot);
@@ -46,9 +46,9 @@ it('acceptance 10: shows the error for a corrupted zip and leaves the data uncha
   device.documentPicker.documentToPick = { name: 'backup.zip', bytes };
   await renderApp(device, { path: '/settings' });
 
-  await press(/^Restore, From a backup/);
-  await press(/^Replace, Removes/);
-  await press('Replace 1 route');
+  await pressControl(/^Restore, From a backup/);
+  await pressControl(/^Replace, Removes/);
+  await pressControl('Replace 1 route');
 
   expect(await screen.findByText('Backup file is damaged or unsupported')).toBeOnTheScreen();
   expect(await captureSnapshot(device.journal)).toEqual(expectedSnapshot);

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { startWalkOnScreen } from '@/test/helpers/recordingScreens';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
 
@@ -10,7 +10,7 @@ it('acceptance 5: opens the Paywall on Start when the free route is used', async
   await insertSyntheticRoute(device.journal, { id: 'a' });
   const { recorder } = await renderApp(device);
 
-  await press('Start');
+  await pressControl('Start');
 
   expect(await screen.findByRole('button', { name: 'Buy · £6.99' })).toBeOnTheScreen();
   expect(recorder.store.getState().status).toBe('idle');

@@ -7,7 +7,7 @@ import { createScriptedWalker } from '@/dev/fakes/scriptedWalker';
 import type { LocationFix } from '@/lib/recording/locationService';
 import { createServicesLoader } from '@/lib/services/appServices';
 import { startWalkOnScreen, stopWalkOnScreen } from '@/test/helpers/recordingScreens';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice, type TestDevice } from '@/test/helpers/testDevice';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -36,7 +36,7 @@ it('acceptance 2: shows a saved 1 km walk in Route Details, coloured by speed', 
   await walker.walk(200, { speedMps: 2, batchSize: 100 });
   await walker.walk(100, { speedMps: 3, batchSize: 100 });
   await stopWalkOnScreen();
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Distance: 1.00 km')).toBeOnTheScreen();
@@ -51,13 +51,13 @@ it('acceptance 3: excludes a pause from moving time', async () => {
   const { walker } = await startWalkOnScreen(await createTestDevice());
 
   await walker.walk(180, { batchSize: 60 });
-  await press('Pause');
+  await pressControl('Pause');
   await walker.stand(120, { batchSize: 60 });
-  await press('Resume');
+  await pressControl('Resume');
   await walker.walk(120, { batchSize: 60 });
   await stopWalkOnScreen();
-  await press('Save');
-  await press('Report', 'tab');
+  await pressControl('Save');
+  await pressControl('Report', 'tab');
 
   expect(await screen.findByLabelText('Moving: 5:00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Paused: 2:00')).toBeOnTheScreen();
@@ -81,7 +81,7 @@ it('acceptance 8: has the points of 500 m walked while the phone was locked', as
   const walker = createScriptedWalker(device.clock, (fixes) => runLocationTask(device, fixes));
   await walker.walk(400, { speedMps: 1.25, batchSize: 5 });
   await renderApp(device);
-  await press(/Return to your walk/);
+  await pressControl(/Return to your walk/);
 
   expect(await screen.findByLabelText('Distance: 0.50 km')).toBeOnTheScreen();
   expect(await screen.findByText('medium line of 80 points')).toBeOnTheScreen();

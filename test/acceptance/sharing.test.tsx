@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { parseGpxXml } from '@/lib/sharing/__tests__/sharingFixture';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
 
@@ -10,9 +10,9 @@ it('acceptance 12: opens the share dialog with a valid GPX file', async () => {
   const { points } = await insertSyntheticRoute(device.journal, { id: 'walk' });
   await renderApp(device, { path: '/route/walk' });
 
-  await press('Share');
-  await press(/^GPX file/);
-  await press('Share GPX');
+  await pressControl('Share');
+  await pressControl(/^GPX file/);
+  await pressControl('Share GPX');
 
   await waitFor(() => expect(device.shareDialog.sharedFiles).toHaveLength(1));
   const [{ uri, mimeType }] = device.shareDialog.sharedFiles;

@@ -5,7 +5,7 @@ import { listAttachments } from '@/lib/attachments/attachmentQueries';
 import { getUnfinishedRoute } from '@/lib/routes/routeQueries';
 import type { Settings } from '@/lib/settings/settings';
 
-import { press, renderApp } from './renderApp';
+import { pressControl, renderApp } from './renderApp';
 import { createTestDevice } from './testDevice';
 
 /** Launches the app and walks 84 m, from 8:12 to 8:13. The Recording screen is then in front. */
@@ -14,7 +14,7 @@ export async function startAttachmentWalk(initialSettings?: Partial<Settings>) {
   const services = await renderApp(device);
   const walker = createScriptedWalker(device.clock, device.location.deliverFixes);
   const walkFor = (durationS: number) => act(() => walker.walk(durationS, { batchSize: 60 }));
-  await press('Start');
+  await pressControl('Start');
   await screen.findByRole('button', { name: 'Add' });
   await walkFor(60);
   const route = (await getUnfinishedRoute(device.journal.database))!;
@@ -30,12 +30,12 @@ export async function startAttachmentWalk(initialSettings?: Partial<Settings>) {
 }
 
 export async function chooseFromAddMenu(title: 'Mood' | 'Note' | 'Photo' | 'Audio' | 'Video') {
-  await press('Add');
-  await press(new RegExp(`^${title},`));
+  await pressControl('Add');
+  await pressControl(new RegExp(`^${title},`));
 }
 
 export async function stopWalk() {
-  await press('Stop');
-  await press('Stop walk');
+  await pressControl('Stop');
+  await pressControl('Stop walk');
   await screen.findByRole('heading', { name: 'Save route' });
 }

@@ -3,13 +3,13 @@ import { act, screen } from '@testing-library/react-native';
 import { createScriptedWalker } from '@/dev/fakes/scriptedWalker';
 import type { LifecycleState } from '@/lib/device/appLifecycle';
 
-import { flushPendingWork, press, renderApp } from './renderApp';
+import { flushPendingWork, pressControl, renderApp } from './renderApp';
 import type { TestDevice } from './testDevice';
 
 /** Launches the app, presses Start and waits for Recording. No fix has arrived yet. */
 export async function startRecordingOnScreen(device: TestDevice) {
   const services = await renderApp(device);
-  await press('Start');
+  await pressControl('Start');
   await screen.findByRole('button', { name: 'Pause' });
   const walker = createScriptedWalker(device.clock, (fixes) =>
     act(() => device.location.deliverFixes(fixes)),
@@ -25,8 +25,8 @@ export async function startWalkOnScreen(device: TestDevice) {
 }
 
 export async function stopWalkOnScreen() {
-  await press('Stop');
-  await press('Stop walk');
+  await pressControl('Stop');
+  await pressControl('Stop walk');
   await screen.findByRole('heading', { name: 'Save route' });
 }
 

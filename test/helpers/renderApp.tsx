@@ -41,7 +41,7 @@ export async function renderApp(
 }
 
 /** Presses the one visible control with this role and accessible name, and awaits its effects. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushPendingWork();
 }

@@ -10,7 +10,7 @@ import { resolveMediaUri } from '@/lib/journal/journal';
 import { insertRouteContent, type RouteContent } from '@/lib/routes/routeContent';
 import { computeRouteTotals } from '@/lib/routes/routeTotals';
 
-import { flushPendingWork, press, renderApp } from './renderApp';
+import { flushPendingWork, pressControl, renderApp } from './renderApp';
 import { createTestDevice } from './testDevice';
 
 const ROUTE_STARTED_AT = Date.UTC(2027, 0, 9, 10);
@@ -86,7 +86,7 @@ export async function lockApp({ device, services }: Awaited<ReturnType<typeof op
 }
 
 export function openTab(name: 'Map' | 'Timeline' | 'Report') {
-  return press(name, 'tab');
+  return pressControl(name, 'tab');
 }
 
 /** Jest lays nothing out, so a view that measures itself has to be told its size. */

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { PhotoLibraryPermission } from '@/lib/attachments/photoLibrary';
 import type { Settings } from '@/lib/settings/settings';
 import { startAttachmentWalk, stopWalk } from '@/test/helpers/attachmentWalk';
-import { flushPendingWork, press } from '@/test/helpers/renderApp';
+import { flushPendingWork, pressControl } from '@/test/helpers/renderApp';
 
 const NOTICE_TEXT = /were not added automatically/;
 const REVIEW_TITLE = '1 photo from your library';
@@ -22,8 +22,8 @@ describe('AutoAddedPhotosReview', () => {
   it('keeps a removed photo out of the saved route', async () => {
     const { listRouteAttachments } = await walkWithSystemPhoto('granted');
     await stopWalk();
-    await press(/^Remove photo taken at/);
-    await press('Save');
+    await pressControl(/^Remove photo taken at/);
+    await pressControl('Save');
     expect(await listRouteAttachments()).toEqual([]);
   });
 
@@ -33,7 +33,7 @@ describe('AutoAddedPhotosReview', () => {
       await walkWithSystemPhoto(permission);
       await stopWalk();
       await screen.findByText(NOTICE_TEXT);
-      await press('Choose photos');
+      await pressControl('Choose photos');
       expect(await screen.findByText(REVIEW_TITLE)).toBeOnTheScreen();
     },
   );
@@ -41,16 +41,16 @@ describe('AutoAddedPhotosReview', () => {
   it('does not call a chosen photo auto-added in the Timeline', async () => {
     await walkWithSystemPhoto('denied');
     await stopWalk();
-    await press('Choose photos');
-    await press('Save');
-    await press('Timeline', 'tab');
+    await pressControl('Choose photos');
+    await pressControl('Save');
+    await pressControl('Timeline', 'tab');
     expect(screen.getByRole('button', { name: /^Photo, From library,/ })).toBeOnTheScreen();
   });
 
   it('asks for a permission that onboarding skipped, then adds the photos', async () => {
     await walkWithSystemPhoto('undetermined');
     await stopWalk();
-    await press('Allow access');
+    await pressControl('Allow access');
     expect(await screen.findByText(REVIEW_TITLE)).toBeOnTheScreen();
     expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
   });
@@ -58,7 +58,7 @@ describe('AutoAddedPhotosReview', () => {
   it('adds the photos on return from the system settings', async () => {
     const { photoLibrary, lifecycle } = await walkWithSystemPhoto('denied');
     await stopWalk();
-    await press('Open settings');
+    await pressControl('Open settings');
     await act(async () => lifecycle.setState('background'));
     photoLibrary.permission = 'granted';
     await act(async () => lifecycle.setState('active'));

@@ -1,12 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { chooseFromAddMenu, startAttachmentWalk } from '@/test/helpers/attachmentWalk';
-import { flushPendingWork, press } from '@/test/helpers/renderApp';
+import { flushPendingWork, pressControl } from '@/test/helpers/renderApp';
 
 async function recordAudio(durationS: number) {
   const walk = await startAttachmentWalk();
   await chooseFromAddMenu('Audio');
-  await press('Start recording');
+  await pressControl('Start recording');
   walk.clock.advanceTime(durationS * 1000);
   return walk;
 }
@@ -19,14 +19,14 @@ describe('the Audio sheet', () => {
 
   it.each(['Stop and save', 'Close'])('saves the clip on "%s"', async (label) => {
     const { listRouteAttachments } = await recordAudio(42);
-    await press(label);
+    await pressControl(label);
     expect(await listRouteAttachments()).toMatchObject([{ kind: 'audio', durationS: 42 }]);
   });
 
   it('leaves no row or file after a confirmed discard', async () => {
     const { storage, listRouteAttachments } = await recordAudio(42);
-    await press('Discard clip');
-    await press('Discard');
+    await pressControl('Discard clip');
+    await pressControl('Discard');
     expect(await listRouteAttachments()).toEqual([]);
     expect([...storage.files.keys()]).toEqual([]);
   });
@@ -58,7 +58,7 @@ describe('the Audio sheet', () => {
   it('saves the clip to the route that the watch has ended meanwhile', async () => {
     const { services, listRouteAttachments } = await recordAudio(42);
     await act(() => services.recorder.stopAndSave());
-    await press('Stop and save');
+    await pressControl('Stop and save');
     await screen.findByRole('tab', { name: 'Timeline' });
     expect(await listRouteAttachments()).toMatchObject([{ durationS: 42 }]);
   });
@@ -75,8 +75,8 @@ describe('the Audio sheet', () => {
     let finishPreparing = () => {};
     audioRecorder.onPrepare = () => new Promise((resolve) => (finishPreparing = resolve));
     await chooseFromAddMenu('Audio');
-    await press('Start recording');
-    await press('Close');
+    await pressControl('Start recording');
+    await pressControl('Close');
     await act(async () => finishPreparing());
     await waitFor(() => expect(screen.queryByText('Record audio')).toBeNull());
     expect(audioRecorder.isMicrophoneInUse).toBe(false);
@@ -93,7 +93,7 @@ describe('the Audio sheet', () => {
     const { audioRecorder } = await startAttachmentWalk();
     audioRecorder.onPrepare = () => Promise.reject(new Error('Microphone is busy'));
     await chooseFromAddMenu('Audio');
-    await press('Start recording');
+    await pressControl('Start recording');
     expect(await screen.findByText(/^The microphone could not start/)).toBeOnTheScreen();
   });
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { chooseFromAddMenu, startAttachmentWalk } from '@/test/helpers/attachmentWalk';
-import { flushPendingWork, press, renderApp } from '@/test/helpers/renderApp';
+import { flushPendingWork, pressControl, renderApp } from '@/test/helpers/renderApp';
 
 async function failToSavePhoto() {
   const walk = await startAttachmentWalk();
@@ -36,7 +36,7 @@ describe('the camera', () => {
     camera.permission = 'denied';
     await chooseFromAddMenu('Photo');
     await screen.findByRole('heading', { name: 'Camera access is off' });
-    await press('Open settings');
+    await pressControl('Open settings');
     expect(lifecycle.systemSettingsOpenCount).toBe(1);
   });
 
@@ -45,15 +45,15 @@ describe('the camera', () => {
     storage.freeSpaceBytes = 150_000_000;
     await chooseFromAddMenu('Video');
     expect(await listRouteAttachments()).toEqual([]);
-    await press('Record anyway');
+    await pressControl('Record anyway');
     expect(await listRouteAttachments()).toMatchObject([{ kind: 'video' }]);
   });
 
   it('continues to the video after a purchase', async () => {
     const { listRouteAttachments } = await startAttachmentWalk({ fullUnlocked: false });
     await chooseFromAddMenu('Video');
-    await press(/^Buy/);
-    await press('Continue');
+    await pressControl(/^Buy/);
+    await pressControl('Continue');
     expect(await listRouteAttachments()).toMatchObject([{ kind: 'video' }]);
   });
 
@@ -110,7 +110,7 @@ describe('a failed save', () => {
 
   it('attaches the photo on "Try again"', async () => {
     const { listRouteAttachments } = await failToSavePhoto();
-    await press('Try again');
+    await pressControl('Try again');
     expect(await listRouteAttachments()).toMatchObject([{ kind: 'photo' }]);
   });
 
@@ -119,13 +119,13 @@ describe('a failed save', () => {
     act(() => lifecycle.setState('background'));
     act(() => lifecycle.setState('active'));
     await flushPendingWork();
-    await press('Discard photo');
+    await pressControl('Discard photo');
     expect(await listRouteAttachments()).toEqual([]);
   });
 
   it('leaves no file after "Discard photo"', async () => {
     const { storage } = await failToSavePhoto();
-    await press('Discard photo');
+    await pressControl('Discard photo');
     expect([...storage.files.keys()]).toEqual([]);
   });
 });

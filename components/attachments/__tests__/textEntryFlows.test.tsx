@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { chooseFromAddMenu, startAttachmentWalk, stopWalk } from '@/test/helpers/attachmentWalk';
-import { press } from '@/test/helpers/renderApp';
+import { pressControl } from '@/test/helpers/renderApp';
 
 function typeNote(text: string) {
   fireEvent.changeText(screen.getByPlaceholderText('What do you notice?'), text);
@@ -13,9 +13,9 @@ describe('the Mood sheet', () => {
     const expectedStamp = { t: clock.getTimeMs(), ...walker.position };
     await chooseFromAddMenu('Mood');
     await walkFor(30);
-    await press('Grateful', 'radio');
+    await pressControl('Grateful', 'radio');
     fireEvent.changeText(screen.getByLabelText('A few words about this mood'), 'Sun at last');
-    await press('Save mood');
+    await pressControl('Save mood');
     expect(await listRouteAttachments()).toMatchObject([
       { ...expectedStamp, emoji: '🥰', text: 'Sun at last' },
     ]);
@@ -47,7 +47,7 @@ describe('the Note sheet', () => {
     await startAttachmentWalk();
     await chooseFromAddMenu('Note');
     typeNote('A heron');
-    await press('Close');
+    await pressControl('Close');
     await chooseFromAddMenu('Note');
     expect(screen.getByDisplayValue('A heron')).toBeOnTheScreen();
   });
@@ -56,11 +56,11 @@ describe('the Note sheet', () => {
     await startAttachmentWalk();
     await chooseFromAddMenu('Note');
     typeNote('A heron');
-    await press('Close');
+    await pressControl('Close');
     await stopWalk();
-    await press('Discard');
-    await press('Discard walk');
-    await press('Start');
+    await pressControl('Discard');
+    await pressControl('Discard walk');
+    await pressControl('Start');
     await chooseFromAddMenu('Note');
     expect(screen.getByText('0 / 2,000')).toBeOnTheScreen();
   });
@@ -69,7 +69,7 @@ describe('the Note sheet', () => {
     await startAttachmentWalk();
     await chooseFromAddMenu('Note');
     typeNote('A heron');
-    await press('Save note');
+    await pressControl('Save note');
     await chooseFromAddMenu('Note');
     expect(screen.getByText('0 / 2,000')).toBeOnTheScreen();
   });
@@ -79,7 +79,7 @@ describe('the Note sheet', () => {
     await chooseFromAddMenu('Note');
     typeNote('A heron');
     faults.scheduleFault('kill');
-    await press('Save note');
+    await pressControl('Save note');
     expect(await screen.findByText('Could not save item')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('A heron')).toBeOnTheScreen();
   });
@@ -92,7 +92,7 @@ describe('the Note sheet', () => {
     typeNote('A heron');
     clock.advanceTime(20 * 60_000);
     await act(async () => services.recorder.checkTime());
-    await press('Save note');
+    await pressControl('Save note');
     expect(await screen.findByRole('heading', { name: 'Save route' })).toBeOnTheScreen();
     expect(await listRouteAttachments()).toMatchObject([{ text: 'A heron' }]);
   });

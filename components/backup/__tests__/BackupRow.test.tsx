@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { resolveMediaUri } from '@/lib/journal/journal';
 import type { Settings } from '@/lib/settings/settings';
 import { insertRouteWithPhoto, suspendChecksums } from '@/test/helpers/backupHelpers';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice, type TestDevice } from '@/test/helpers/testDevice';
 
 /** Has walks from 1, 8 and 9 January. The clock reads 10 January. */
@@ -20,8 +20,8 @@ async function createDeviceWithRoutes(settings: Partial<Settings> = {}) {
 
 async function startBackup(device: TestDevice) {
   const services = await renderApp(device, { path: '/settings' });
-  await press(/^Backup/);
-  await press('Make a backup');
+  await pressControl(/^Backup/);
+  await pressControl('Make a backup');
   return { getLastBackupAt: () => services.settings.store.getState().lastBackupAt };
 }
 
@@ -41,7 +41,7 @@ it.each([
 
 it('offers no backup of an empty journal', async () => {
   await renderApp(await createTestDevice(), { path: '/settings' });
-  await press('Backup, No walks to back up yet');
+  await pressControl('Backup, No walks to back up yet');
   expect(await screen.findByText(/^There is nothing to back up yet/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Make a backup' })).toBeNull();
 });
@@ -49,7 +49,7 @@ it('offers no backup of an empty journal', async () => {
 it('sets lastBackupAt after a copy to a directory', async () => {
   const device = await createDeviceWithRoutes();
   const { getLastBackupAt } = await startBackup(device);
-  await press('Save to a folder');
+  await pressControl('Save to a folder');
   await screen.findByRole('heading', { name: 'Backup saved' });
   expect(getLastBackupAt()).toBe(device.clock.getTimeMs());
 });
@@ -58,7 +58,7 @@ it('does not set lastBackupAt when the directory picker is cancelled', async () 
   const device = await createDeviceWithRoutes();
   device.documentPicker.saveOutcome = 'cancelled';
   const { getLastBackupAt } = await startBackup(device);
-  await press('Save to a folder');
+  await pressControl('Save to a folder');
   expect(getLastBackupAt()).toBeNull();
 });
 
@@ -66,7 +66,7 @@ it('reports a failed copy and does not set lastBackupAt', async () => {
   const device = await createDeviceWithRoutes();
   device.documentPicker.saveOutcome = 'error';
   const { getLastBackupAt } = await startBackup(device);
-  await press('Save to a folder');
+  await pressControl('Save to a folder');
   expect(await screen.findByText(/^Could not save the backup there/)).toBeOnTheScreen();
   expect(getLastBackupAt()).toBeNull();
 });
@@ -74,7 +74,7 @@ it('reports a failed copy and does not set lastBackupAt', async () => {
 it('hands the zip to the share dialog', async () => {
   const device = await createDeviceWithRoutes();
   await startBackup(device);
-  await press('Share the file');
+  await pressControl('Share the file');
   expect(device.shareDialog.sharedFiles).toEqual([
     {
       uri: expect.stringMatching(/Ambleline-backup-2027-01-10-081200\.zip$/),
@@ -88,23 +88,23 @@ it.each([
   ['Not yet', null],
 ])('after sharing, "%s" leaves lastBackupAt at %s', async (answer, expectedLastBackupAt) => {
   const { getLastBackupAt } = await startBackup(await createDeviceWithRoutes());
-  await press('Share the file');
-  await press(answer);
+  await pressControl('Share the file');
+  await pressControl(answer);
   expect(getLastBackupAt()).toBe(expectedLastBackupAt);
 });
 
 it('deletes the temporary zip when the sheet closes', async () => {
   const device = await createDeviceWithRoutes();
   await startBackup(device);
-  await press('Close');
+  await pressControl('Close');
   expect(listZipUris(device)).toEqual([]);
 });
 
 it('keeps a shared zip for the receiving app when the sheet closes', async () => {
   const device = await createDeviceWithRoutes();
   await startBackup(device);
-  await press('Share the file');
-  await press('Close');
+  await pressControl('Share the file');
+  await pressControl('Close');
   expect(listZipUris(device)).toEqual([device.shareDialog.sharedFiles[0]!.uri]);
 });
 
@@ -112,7 +112,7 @@ it('cannot be closed while the copy is being saved', async () => {
   const device = await createDeviceWithRoutes();
   device.documentPicker.saveCopy = () => new Promise(() => {});
   await startBackup(device);
-  await press('Save to a folder');
+  await pressControl('Save to a folder');
   expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
 });
 
@@ -146,7 +146,7 @@ it('returns to the start, with no error, after Cancel', async () => {
   const device = await createDeviceWithRoutes();
   const resumeChecksums = suspendChecksums(device.journal, /day-8/);
   await startBackup(device);
-  await press('Cancel');
+  await pressControl('Cancel');
   resumeChecksums();
   expect(await screen.findByRole('button', { name: 'Make a backup' })).toBeOnTheScreen();
   expect(screen.queryByText(/^Could not/)).toBeNull();

@@ -8,7 +8,7 @@ import {
   insertRouteWithPhoto,
   suspendChecksums,
 } from '@/test/helpers/backupHelpers';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice, type TestDevice } from '@/test/helpers/testDevice';
 
 const RESTORE_ROW = 'Restore, From a backup file';
@@ -24,7 +24,7 @@ async function createDeviceWithBackup() {
 
 async function pickBackup(device: TestDevice) {
   await renderApp(device, { path: '/settings' });
-  await press(RESTORE_ROW);
+  await pressControl(RESTORE_ROW);
 }
 
 it('previews the route count and the date of the backup', async () => {
@@ -35,22 +35,22 @@ it('previews the route count and the date of the backup', async () => {
 
 it('reports the added and skipped counts of a merge', async () => {
   await pickBackup(await createDeviceWithBackup());
-  await press(/^Merge, Adds 2 routes/);
+  await pressControl(/^Merge, Adds 2 routes/);
   expect(await screen.findByText('2 routes added')).toBeOnTheScreen();
   expect(screen.getByText('1 skipped: already on this phone')).toBeOnTheScreen();
 });
 
 it('warns that Replace deletes a route that the backup lacks', async () => {
   await pickBackup(await createDeviceWithBackup());
-  await press('Replace, Removes your 2 routes first');
+  await pressControl('Replace, Removes your 2 routes first');
   expect(await screen.findByText(/^1 route on this phone is not in the backup/)).toBeOnTheScreen();
 });
 
 it('replaces the routes after the confirmation', async () => {
   const device = await createDeviceWithBackup();
   await pickBackup(device);
-  await press(/^Replace, Removes/);
-  await press('Replace 2 routes');
+  await pressControl(/^Replace, Removes/);
+  await pressControl('Replace 2 routes');
   await screen.findByRole('heading', { name: 'Restore complete' });
   expect(await listSavedRouteIds(device.journal.database)).toEqual(['a', 'b', 'c']);
 });
@@ -59,8 +59,8 @@ it('returns to the preview with nothing changed after Cancel', async () => {
   const device = await createDeviceWithBackup();
   const resumeChecksums = suspendChecksums(device.journal, /media/);
   await pickBackup(device);
-  await press(/^Merge/);
-  await press('Cancel');
+  await pressControl(/^Merge/);
+  await pressControl('Cancel');
   resumeChecksums();
   await screen.findByRole('heading', { name: 'Restore this backup' });
   expect(await listSavedRouteIds(device.journal.database)).toEqual(['c', 'd']);
@@ -69,7 +69,7 @@ it('returns to the preview with nothing changed after Cancel', async () => {
 it('deletes its copy of the backup when the preview is closed', async () => {
   const device = await createDeviceWithBackup();
   await pickBackup(device);
-  await press('Close');
+  await pressControl('Close');
   expect([...device.storage.files.keys()].filter((uri) => uri.includes('temporary'))).toEqual([]);
 });
 
@@ -86,7 +86,7 @@ it('lets the user choose another file after one that is not a backup', async () 
   await screen.findByText('Backup file is damaged or unsupported');
 
   device.documentPicker.documentToPick = backupDocument;
-  await press('Choose a file');
+  await pressControl('Choose a file');
 
   expect(await screen.findByText('3 routes')).toBeOnTheScreen();
 });
@@ -101,6 +101,6 @@ it('reports insufficient space for the file', async () => {
 it('is refused during a recording', async () => {
   const { recorder } = await renderApp(await createDeviceWithBackup(), { path: '/settings' });
   await act(() => recorder.start());
-  await press(RESTORE_ROW);
+  await pressControl(RESTORE_ROW);
   expect(await screen.findByText(/^Finish your current walk first/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
 
@@ -38,19 +38,19 @@ describe('the free-tier notice', () => {
 describe('the Paywall', () => {
   it('continues with Start after a purchase', async () => {
     await renderFreeTier();
-    await press('Start');
+    await pressControl('Start');
 
-    await press(BUY);
-    await press('Continue');
+    await pressControl(BUY);
+    await pressControl('Continue');
 
     expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
   it('starts nothing after Not now', async () => {
     const { recorder } = await renderFreeTier();
-    await press('Start');
+    await pressControl('Start');
 
-    await press('Not now');
+    await pressControl('Not now');
 
     expect(recorder.store.getState().status).toBe('idle');
   });
@@ -62,18 +62,18 @@ describe('the Paywall', () => {
   ])('explains a %s purchase', async (outcome, expectedText) => {
     const { fakeStore } = await renderFreeTier();
     fakeStore.purchaseOutcome = outcome;
-    await press('Start');
+    await pressControl('Start');
 
-    await press(BUY);
+    await pressControl(BUY);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it('says when there is nothing to restore', async () => {
     await renderFreeTier();
-    await press('Start');
+    await pressControl('Start');
 
-    await press('Restore');
+    await pressControl('Restore');
 
     expect(await screen.findByText(/no purchase to restore/)).toBeOnTheScreen();
   });
@@ -81,18 +81,18 @@ describe('the Paywall', () => {
   it('unlocks on Restore', async () => {
     const { fakeStore } = await renderFreeTier();
     fakeStore.restore = () => fakeStore.buy('ambleline.full');
-    await press('Start');
+    await pressControl('Start');
 
-    await press('Restore');
+    await pressControl('Restore');
 
     expect(await screen.findByText('Everything is unlocked')).toBeOnTheScreen();
   });
 
   it('offers "Restore purchase" from Settings', async () => {
     await renderFreeTier();
-    await press('Settings');
+    await pressControl('Settings');
 
-    await press(/^Upgrade/);
+    await pressControl(/^Upgrade/);
 
     expect(screen.getByRole('button', { name: 'Restore purchase' })).toBeOnTheScreen();
   });
@@ -100,11 +100,11 @@ describe('the Paywall', () => {
   it('offers the price once an unavailable store is back', async () => {
     const { fakeStore } = await renderFreeTier();
     await act(async () => fakeStore.setState('error'));
-    await press('Start');
+    await pressControl('Start');
     await screen.findByText(/store is not available/);
 
     await act(async () => fakeStore.setState('none'));
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByRole('button', { name: BUY })).toBeEnabled();
   });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createSyntheticGpx } from '@/dev/fakes/syntheticGpx';
 import { MAX_GPX_SIZE_BYTES } from '@/lib/gpxImport/gpxFile';
 import { countSavedRoutes } from '@/lib/routes/routeQueries';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice, type TestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
 
@@ -13,7 +13,7 @@ async function importFromSettings(device: TestDevice, content: string | Uint8Arr
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
   device.documentPicker.documentToPick = { name: 'canal.gpx', bytes };
   await renderApp(device, { path: '/settings' });
-  await press(/^Import GPX/);
+  await pressControl(/^Import GPX/);
 }
 
 async function createDeviceAtRouteLimit() {
@@ -27,16 +27,16 @@ const findHeading = (name: string) => screen.findByRole('heading', { name });
 it('opens the walk that it imported', async () => {
   await importFromSettings(await createTestDevice());
 
-  await press('Open walk');
+  await pressControl('Open walk');
 
   expect(await findHeading('Canal path')).toBeOnTheScreen();
 });
 
 it('says when the walk is already present', async () => {
   await importFromSettings(await createTestDevice());
-  await press('Close');
+  await pressControl('Close');
 
-  await press(/^Import GPX/);
+  await pressControl(/^Import GPX/);
 
   expect(await findHeading('Already in your journal')).toBeOnTheScreen();
 });
@@ -62,8 +62,8 @@ it.each([
 it('continues after a purchase at the route limit', async () => {
   await importFromSettings(await createDeviceAtRouteLimit());
 
-  await press(/^Buy/);
-  await press('Continue');
+  await pressControl(/^Buy/);
+  await pressControl('Continue');
 
   expect(await findHeading('Walk imported')).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ it('imports nothing when the Paywall is declined', async () => {
   const device = await createDeviceAtRouteLimit();
   await importFromSettings(device);
 
-  await press('Not now');
+  await pressControl('Not now');
 
   expect(await findHeading('Nothing was imported')).toBeOnTheScreen();
   expect(await countSavedRoutes(device.journal.database)).toBe(1);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { SyntheticRouteOptions } from '@/dev/fakes/syntheticRoute';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
 
@@ -66,7 +66,7 @@ describe('Insights', () => {
   ])('totals the walks of the period %s', async (period, expectedWalkCount) => {
     await openInsights();
 
-    await press(period, 'radio');
+    await pressControl(period, 'radio');
 
     await expectWalkCount(expectedWalkCount);
   });
@@ -74,7 +74,7 @@ describe('Insights', () => {
   it('steps back to a month with no walks', async () => {
     await openInsights();
 
-    await press('Previous month');
+    await pressControl('Previous month');
 
     await expectText('No walks in this month');
   });
@@ -90,7 +90,7 @@ describe('the mood calendar', () => {
   it("opens a day's only walk", async () => {
     await openInsights();
 
-    await press('Saturday 2 January: 1 walk, mostly Calm');
+    await pressControl('Saturday 2 January: 1 walk, mostly Calm');
 
     expect(await screen.findByRole('heading', { name: 'Canal' })).toBeOnTheScreen();
   });
@@ -98,8 +98,8 @@ describe('the mood calendar', () => {
   it('offers a choice on a day with two walks', async () => {
     await openInsights();
 
-    await press(/7 January: 2 walks/);
-    await press(/^Dusk/);
+    await pressControl(/7 January: 2 walks/);
+    await pressControl(/^Dusk/);
 
     expect(await screen.findByRole('heading', { name: 'Dusk' })).toBeOnTheScreen();
   });
@@ -107,9 +107,9 @@ describe('the mood calendar', () => {
   it('leads from all years down to a month', async () => {
     await openInsights();
 
-    await press('All', 'radio');
-    await press(/^2026: 1 walk/);
-    await press(/^November 2026: 1 walk/);
+    await pressControl('All', 'radio');
+    await pressControl(/^2026: 1 walk/);
+    await pressControl(/^November 2026: 1 walk/);
 
     expect(await screen.findByRole('button', { name: /20 November: 1 walk/ })).toBeOnTheScreen();
   });
@@ -119,7 +119,7 @@ describe('the mood map', () => {
   it('draws each walk of the period', async () => {
     await openInsights();
 
-    await press('Mood map');
+    await pressControl('Mood map');
 
     await expectText(/^6 moods placed/);
     expect(screen.getAllByTestId('map-run-medium')).toHaveLength(3);
@@ -143,9 +143,9 @@ describe('the report for a therapist', () => {
 
   it('takes its dates from the selected period', async () => {
     await openInsights();
-    await press('Week', 'radio');
+    await pressControl('Week', 'radio');
 
-    await press('Share a report');
+    await pressControl('Share a report');
 
     await expectText('2 walks in these dates');
   });
@@ -153,8 +153,8 @@ describe('the report for a therapist', () => {
   it('covers the dates chosen in the calendar', async () => {
     await openReportOptions();
 
-    await press(/^To, /);
-    await press('2 January 2027', 'radio');
+    await pressControl(/^To, /);
+    await pressControl('2 January 2027', 'radio');
 
     await expectText('1 walk in these dates');
   });
@@ -169,8 +169,8 @@ describe('the report for a therapist', () => {
   it('shares a PDF without notes by default', async () => {
     const { pdfPrinter, shareDialog } = await openReportOptions();
 
-    await press('Preview report');
-    await press('Share PDF');
+    await pressControl('Preview report');
+    await pressControl('Share PDF');
 
     await screen.findByRole('button', { name: 'Share PDF', busy: false });
     expect(shareDialog.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]);
@@ -180,21 +180,21 @@ describe('the report for a therapist', () => {
   it.each([/^PDF/, /^CSV/])('previews the notes that were switched on, as %s', async (format) => {
     await openReportOptions();
 
-    await press(format, 'radio');
-    await press(/^Include my notes/, 'switch');
-    await press('Preview report');
+    await pressControl(format, 'radio');
+    await pressControl(/^Include my notes/, 'switch');
+    await pressControl('Preview report');
 
     await expectText('Met Sam');
   });
 
   it('switches notes off again for the next report', async () => {
     await openReportOptions();
-    await press(/^Include my notes/, 'switch');
-    await press('Preview report');
-    await press('Share PDF');
+    await pressControl(/^Include my notes/, 'switch');
+    await pressControl('Preview report');
+    await pressControl('Share PDF');
     await screen.findByRole('button', { name: 'Share PDF', busy: false });
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('switch', { name: /^Include my notes/ })).not.toBeChecked();
   });
@@ -203,8 +203,8 @@ describe('the report for a therapist', () => {
     const { pdfPrinter } = await openReportOptions();
     pdfPrinter.error = new Error('The print service is unavailable');
 
-    await press('Preview report');
-    await press('Share PDF');
+    await pressControl('Preview report');
+    await pressControl('Share PDF');
 
     await expectText(/^Could not prepare this file/);
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { setLifecycleState, startWalkOnScreen } from '@/test/helpers/recordingScreens';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 
 async function renderLockedApp(result) {
@@ -29,7 +29,7 @@ describe('the lock screen', () => {
     const { authenticator } = await renderLockedApp('cancelled');
     authenticator.result = 'success';
 
-    await press('Unlock');
+    await pressControl('Unlock');
 
     expect(await screen.findByText('No routes yet')).toBeOnTheScreen();
   });
@@ -47,7 +47,7 @@ describe('the lock screen', () => {
   it('can be turned off on a phone that no longer has a passcode', async () => {
     await renderLockedApp('noPasscode');
 
-    await press('Turn off app lock');
+    await pressControl('Turn off app lock');
 
     expect(await screen.findByText('No routes yet')).toBeOnTheScreen();
   });
@@ -83,7 +83,7 @@ describe('the App lock setting', () => {
     await renderApp(await createTestDevice(), { path: '/settings' });
     expect(await screen.findByRole('switch', { name: /^App lock/ })).not.toBeChecked();
 
-    await press(/^App lock/, 'switch');
+    await pressControl(/^App lock/, 'switch');
 
     expect(screen.getByRole('switch', { name: /^App lock/ })).toBeChecked();
   });
@@ -93,7 +93,7 @@ describe('the App lock setting', () => {
     device.authenticator.result = 'noPasscode';
     await renderApp(device, { path: '/settings' });
 
-    await press(/^App lock/, 'switch');
+    await pressControl(/^App lock/, 'switch');
 
     expect(await screen.findByText('Set a passcode first')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press } from '@/test/helpers/renderApp';
+import { pressControl } from '@/test/helpers/renderApp';
 import { createPhotos, listImageUris, openRouteDetails } from '@/test/helpers/routeDetails';
 
 const SAME_POSITION = { lat: 51.5, lon: -0.16 };
@@ -8,7 +8,7 @@ const SAME_POSITION = { lat: 51.5, lon: -0.16 };
 describe('AttachmentMap', () => {
   it('opens a preview from a marker', async () => {
     await openRouteDetails({ notes: ['A heron on the weir'] });
-    await press('Note at 10:05');
+    await pressControl('Note at 10:05');
     expect(screen.getByText('A heron on the weir')).toBeOnTheScreen();
   });
 
@@ -24,25 +24,25 @@ describe('AttachmentMap', () => {
         { kind: 'audio', ...SAME_POSITION },
       ],
     });
-    await press('Photo at 10:00 and 1 more');
-    await press('Next');
+    await pressControl('Photo at 10:00 and 1 more');
+    await pressControl('Next');
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Play audio' })).toBeOnTheScreen();
   });
 
   it('stops a clip when its preview closes', async () => {
     const { device } = await openRouteDetails({ media: [{ kind: 'audio' }] });
-    await press('Audio at 10:00');
-    await press('Play audio');
-    await press('Close');
+    await pressControl('Audio at 10:00');
+    await pressControl('Play audio');
+    await pressControl('Close');
     expect(device.audioPlayer.clips).toMatchObject([{ status: 'released' }]);
   });
 
   it('removes the marker of an attachment that is deleted from its preview', async () => {
     await openRouteDetails({ media: [{ kind: 'photo' }] });
-    await press('Photo at 10:00');
-    await press('Delete');
-    await press('Delete');
+    await pressControl('Photo at 10:00');
+    await pressControl('Delete');
+    await pressControl('Delete');
     await screen.findByTestId('map-view');
     expect(screen.queryByTestId('map-marker')).toBeNull();
   });

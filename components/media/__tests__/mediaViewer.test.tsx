@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { flushPendingWork, press } from '@/test/helpers/renderApp';
+import { flushPendingWork, pressControl } from '@/test/helpers/renderApp';
 import {
   createPhotos,
   listImageUris,
@@ -14,7 +14,7 @@ import {
 async function openPhotoViewer(options: Parameters<typeof openRouteDetails>[0], label: string) {
   await openRouteDetails(options);
   await openTab('Report');
-  await press(label);
+  await pressControl(label);
   sendLayout(await screen.findByTestId('photo-gallery'), 390, 600);
   await flushPendingWork();
 }
@@ -22,7 +22,7 @@ async function openPhotoViewer(options: Parameters<typeof openRouteDetails>[0], 
 async function openVideoViewer() {
   const app = await openRouteDetails({ media: [{ kind: 'video' }] });
   await openTab('Timeline');
-  await press('Play video');
+  await pressControl('Play video');
   return { ...app, videoView: await screen.findByTestId('video-view') };
 }
 
@@ -42,13 +42,13 @@ describe('photo viewer', () => {
   it('changes the caption with the page', async () => {
     const media = [{ kind: 'photo' }, { kind: 'photo', origin: 'autoAdded' }] as const;
     await openPhotoViewer({ media: [...media] }, 'Photo at 10:00');
-    await press('Next');
+    await pressControl('Next');
     expect(screen.getByText('10:05 · Auto-added')).toBeOnTheScreen();
   });
 
   it('announces the page that Next leads to', async () => {
     await openPhotoViewer({ media: createPhotos(5) }, 'Photo at 10:04');
-    await press('Next');
+    await pressControl('Next');
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('4 of 5');
   });
 
@@ -72,7 +72,7 @@ describe('video viewer', () => {
 
   it('unmounts the player on close', async () => {
     await openVideoViewer();
-    await press('Close');
+    await pressControl('Close');
     expect(screen.queryByTestId('video-view', { includeHiddenElements: true })).toBeNull();
   });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 
 async function renderFirstLaunch() {
@@ -19,7 +19,7 @@ async function renderFirstLaunch() {
 }
 
 async function pressEach(names) {
-  for (const name of names) await press(name);
+  for (const name of names) await pressControl(name);
 }
 
 const SKIP_EVERYTHING = ['Skip', 'Not now', 'Not now', 'Not now'];

@@ -7,7 +7,7 @@ import {
   startRecordingOnScreen,
   startWalkOnScreen,
 } from '@/test/helpers/recordingScreens';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 
 const FREE_TIER = { fullUnlocked: false };
@@ -28,7 +28,7 @@ describe('figures', () => {
     const { walker } = await startWalkOnScreen(await createTestDevice());
     const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
-    await press('Pause');
+    await pressControl('Pause');
     await walker.stand(3);
 
     expect(announce.mock.calls).toEqual([['Paused']]);
@@ -69,8 +69,8 @@ describe('GPS', () => {
     const device = await createTestDevice();
     device.location.access.areServicesEnabled = false;
     await renderApp(device);
-    await press('Start');
-    await press('Walk without a path');
+    await pressControl('Start');
+    await pressControl('Walk without a path');
 
     device.location.access.areServicesEnabled = true;
 
@@ -84,7 +84,7 @@ describe('GPS', () => {
     await startWalkOnScreen(device);
     expect(screen.getByText('Recording may stop when you leave the app')).toBeOnTheScreen();
 
-    await press('Allow Always');
+    await pressControl('Allow Always');
 
     expect(screen.queryByText('Recording may stop when you leave the app')).toBeNull();
   });
@@ -95,7 +95,7 @@ describe('GPS', () => {
     device.location.promptAnswer = 'denied';
     await startWalkOnScreen(device);
 
-    await press('Allow Always');
+    await pressControl('Allow Always');
 
     expect(device.lifecycle.systemSettingsOpenCount).toBe(1);
   });
@@ -110,7 +110,7 @@ describe('GPS', () => {
     };
     await startWalkOnScreen(device);
 
-    await press('Allow Always');
+    await pressControl('Allow Always');
 
     expect(device.lifecycle.systemSettingsOpenCount).toBe(0);
   });
@@ -120,7 +120,7 @@ describe('GPS', () => {
     device.location.access.background = 'denied';
     await startWalkOnScreen(device);
 
-    await press('Allow Always');
+    await pressControl('Allow Always');
 
     expect(device.lifecycle.systemSettingsOpenCount).toBe(1);
   });
@@ -140,12 +140,12 @@ describe('failures', () => {
   it('opens Save Route when Stop is repeated after a failed write', async () => {
     const device = await createTestDevice();
     await startWalkOnScreen(device);
-    await press('Stop');
+    await pressControl('Stop');
     device.faults.scheduleFault('fail');
-    await press('Stop walk');
+    await pressControl('Stop walk');
     await screen.findByText(getMessageForCode('writeFailed'));
 
-    await press('Stop walk');
+    await pressControl('Stop walk');
 
     expect(await screen.findByRole('heading', { name: 'Save route' })).toBeOnTheScreen();
   });
@@ -155,7 +155,7 @@ describe('failures', () => {
     await startWalkOnScreen(device);
 
     device.faults.scheduleFault('kill');
-    await press('Pause');
+    await pressControl('Pause');
 
     expect(screen.getByText(getMessageForCode('writeFailed'))).toBeOnTheScreen();
   });
@@ -180,9 +180,9 @@ describe('the free tier', () => {
     const { walker } = await startWalkOnScreen(await createTestDevice(FREE_TIER));
     await walker.walk(19 * 60, { batchSize: 570 });
 
-    await press('Unlock');
-    await press(/^Buy · /);
-    await press('Continue');
+    await pressControl('Unlock');
+    await pressControl(/^Buy · /);
+    await pressControl('Continue');
     await walker.walk(120, { batchSize: 120 });
 
     expect(await screen.findByLabelText('Elapsed time: 21:00')).toBeOnTheScreen();
@@ -192,12 +192,12 @@ describe('the free tier', () => {
   it('offers to keep walking when the limit passed during the purchase', async () => {
     const { walker } = await startWalkOnScreen(await createTestDevice(FREE_TIER));
     await walker.walk(19 * 60, { batchSize: 570 });
-    await press('Unlock');
+    await pressControl('Unlock');
     await walker.walk(120, { batchSize: 120 });
-    await press(/^Buy · /);
-    await press('Continue');
+    await pressControl(/^Buy · /);
+    await pressControl('Continue');
 
-    await press('Keep walking');
+    await pressControl('Keep walking');
 
     expect(await screen.findByLabelText('Elapsed time: 21:00')).toBeOnTheScreen();
   });
@@ -224,7 +224,7 @@ describe('the free tier', () => {
 
   it('closes an unanswered stop confirmation at the limit', async () => {
     const { walker } = await startWalkOnScreen(await createTestDevice(FREE_TIER));
-    await press('Stop');
+    await pressControl('Stop');
 
     await walker.walk(20 * 60, { batchSize: 1200 });
 
@@ -236,8 +236,8 @@ describe('navigation', () => {
   it('keeps recording when the stop confirmation is cancelled', async () => {
     const { services } = await startWalkOnScreen(await createTestDevice());
 
-    await press('Stop');
-    await press('Keep walking');
+    await pressControl('Stop');
+    await pressControl('Keep walking');
 
     expect(services.recorder.store.getState().status).toBe('recording');
   });
@@ -252,13 +252,13 @@ describe('navigation', () => {
 
   it('keeps a note that is open when the watch ends the walk', async () => {
     const { services } = await startWalkOnScreen(await createTestDevice());
-    await press('Add');
-    await press(/^Note/);
+    await pressControl('Add');
+    await pressControl(/^Note/);
     fireEvent.changeText(await screen.findByLabelText('Note'), 'A heron');
 
     await act(() => services.recorder.stopAndSave());
-    await press('Save note');
-    await press('Timeline', 'tab');
+    await pressControl('Save note');
+    await pressControl('Timeline', 'tab');
 
     expect(await screen.findByText('A heron')).toBeOnTheScreen();
   });
@@ -266,12 +266,12 @@ describe('navigation', () => {
   it('offers a closing note in an Add menu that was open when the watch ended the walk', async () => {
     const device = await createTestDevice();
     const { services } = await startWalkOnScreen(device);
-    await press('Add');
+    await pressControl('Add');
     await setLifecycleState(device, 'background');
     await act(() => services.recorder.stopAndSave());
     await setLifecycleState(device, 'active');
 
-    await press(/^Note/);
+    await pressControl(/^Note/);
 
     expect(await screen.findByText('At the end of your walk')).toBeOnTheScreen();
   });
@@ -301,7 +301,7 @@ describe('the screen stays awake', () => {
     const device = await createTestDevice();
     await startWalkOnScreen(device);
 
-    await press('Back to Routes');
+    await pressControl('Back to Routes');
 
     expect(device.keepAwake.isActive).toBe(false);
   });

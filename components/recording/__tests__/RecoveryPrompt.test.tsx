@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Settings } from '@/lib/settings/settings';
 import { setLifecycleState, startWalkOnScreen } from '@/test/helpers/recordingScreens';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 
 /** Walks for 5 minutes, kills the app, and opens it 30 minutes later. */
@@ -21,7 +21,7 @@ describe('Resume or finish', () => {
   it('resumes with the time away as a pause', async () => {
     await relaunchAfterCrash();
 
-    await press('Resume');
+    await pressControl('Resume');
 
     expect(await screen.findByLabelText('Paused: 30:00')).toBeOnTheScreen();
   });
@@ -29,7 +29,7 @@ describe('Resume or finish', () => {
   it('finishes at the last point and opens Save Route', async () => {
     await relaunchAfterCrash();
 
-    await press('Finish');
+    await pressControl('Finish');
 
     expect(await screen.findByLabelText('Total: 5:00')).toBeOnTheScreen();
   });
@@ -37,8 +37,8 @@ describe('Resume or finish', () => {
   it('can be dismissed and opened again from the bar', async () => {
     await relaunchAfterCrash();
 
-    await press('Close');
-    await press(/^Unfinished walk, 0.42 km/);
+    await pressControl('Close');
+    await pressControl(/^Unfinished walk, 0.42 km/);
 
     expect(await screen.findByRole('button', { name: 'Finish' })).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import {
   startWalkOnScreen,
   stopWalkOnScreen,
 } from '@/test/helpers/recordingScreens';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 
 async function openSaveRoute() {
@@ -28,9 +28,9 @@ describe('Save Route', () => {
     await openSaveRoute();
 
     fireEvent.changeText(screen.getByLabelText('Title'), 'Canal');
-    await press('Save');
+    await pressControl('Save');
     await screen.findByRole('heading', { name: 'Canal' });
-    await press('Back');
+    await pressControl('Back');
 
     expect(await screen.findByRole('button', { name: /^Canal/ })).toBeOnTheScreen();
   });
@@ -48,7 +48,7 @@ describe('Save Route', () => {
     const device = await openSaveRoute();
 
     device.faults.scheduleFault('kill');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText(getMessageForCode('writeFailed'))).toBeOnTheScreen();
   });
@@ -56,8 +56,8 @@ describe('Save Route', () => {
   it('returns to an empty Routes after a confirmed discard', async () => {
     await openSaveRoute();
 
-    await press('Discard');
-    await press('Discard walk');
+    await pressControl('Discard');
+    await pressControl('Discard walk');
 
     expect(await screen.findByText('No routes yet')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getMessageForCode } from '@/lib/errors/appError';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 
 describe('Start', () => {
@@ -10,7 +10,7 @@ describe('Start', () => {
     device.location.access.foreground = 'undetermined';
     await renderApp(device);
 
-    await press('Start');
+    await pressControl('Start');
 
     expect(device.location.isUpdating).toBe(true);
   });
@@ -24,7 +24,7 @@ describe('Start', () => {
     Object.assign(device.location.access, access);
     await renderApp(device);
 
-    await press('Start');
+    await pressControl('Start');
 
     expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
   });
@@ -34,8 +34,8 @@ describe('Start', () => {
     device.location.access.foreground = 'denied';
     await renderApp(device);
 
-    await press('Start');
-    await press('Open settings');
+    await pressControl('Start');
+    await pressControl('Open settings');
 
     expect(device.lifecycle.systemSettingsOpenCount).toBe(1);
   });
@@ -45,8 +45,8 @@ describe('Start', () => {
     device.location.access.foreground = 'denied';
     await renderApp(device);
 
-    await press('Start');
-    await press('Walk without a path');
+    await pressControl('Start');
+    await pressControl('Walk without a path');
 
     expect(
       await screen.findByText('Location is not allowed, so no path is drawn'),
@@ -58,7 +58,7 @@ describe('Start', () => {
     await renderApp(device);
 
     device.faults.scheduleFault('kill');
-    await press('Start');
+    await pressControl('Start');
 
     expect(await screen.findByText(getMessageForCode('writeFailed'))).toBeOnTheScreen();
   });

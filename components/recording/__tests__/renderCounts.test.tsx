@@ -4,7 +4,7 @@ import { RouteThumbnail } from '@/components/map/RouteThumbnail';
 import { FakeMapView } from '@/dev/fakes/FakeMapView';
 import type { AppServices } from '@/lib/services/appServices';
 import { setLifecycleState, startWalkOnScreen } from '@/test/helpers/recordingScreens';
-import { flushPendingWork, press } from '@/test/helpers/renderApp';
+import { flushPendingWork, pressControl } from '@/test/helpers/renderApp';
 import { createTestDevice, type TestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
 
@@ -43,7 +43,7 @@ describe('a timer tick', () => {
     await insertSyntheticRoute(device.journal, { id: 'a' });
     await insertSyntheticRoute(device.journal, { id: 'b' });
     const { services } = await startWalkOnScreen(device);
-    await press('Back to Routes');
+    await pressControl('Back to Routes');
 
     expect(await countRendersDuringTicks(device, services, RouteThumbnail)).toBe(0);
   });

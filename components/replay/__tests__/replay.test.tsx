@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { flushPendingWork, press } from '@/test/helpers/renderApp';
+import { flushPendingWork, pressControl } from '@/test/helpers/renderApp';
 import { openRouteDetails, openTab, sendLayout } from '@/test/helpers/routeDetails';
 
 const AXIS_WIDTH = 300;
@@ -11,7 +11,7 @@ async function openReplay(options: Parameters<typeof openRouteDetails>[0] = {}) 
   const app = await openRouteDetails({ moods: ['😟', '😌'], ...options });
   await openTab('Report');
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
-  await press('Replay');
+  await pressControl('Replay');
   sendLayout(getAxis(), AXIS_WIDTH);
   await flushPendingWork();
   return app;
@@ -51,7 +51,7 @@ describe('Replay', () => {
   it('holds its position while paused', async () => {
     await openReplay();
     advanceTime(1000);
-    await press('Pause replay');
+    await pressControl('Pause replay');
     advanceTime(5000);
     expect(screen.getByText('10:01 · 0.08 km')).toBeOnTheScreen();
   });
@@ -60,7 +60,7 @@ describe('Replay', () => {
     await openReplay();
     advanceTime(14_000);
     expect(screen.getByText('End of the walk')).toBeOnTheScreen();
-    await press('Replay again');
+    await pressControl('Replay again');
     expect(screen.getByText('10:00 · 0.00 km')).toBeOnTheScreen();
   });
 
@@ -80,10 +80,10 @@ describe('Replay', () => {
   it('shows no later mood in place of one that is deleted', async () => {
     await openReplay();
     dragTo(0.5);
-    await press('Anxious at 10:02');
-    await press('Edit or delete');
-    await press('Delete mood');
-    await press('Delete');
+    await pressControl('Anxious at 10:02');
+    await pressControl('Edit or delete');
+    await pressControl('Delete mood');
+    await pressControl('Delete');
     expect(listMarkerLabels()).toEqual([]);
   });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press } from '@/test/helpers/renderApp';
+import { pressControl } from '@/test/helpers/renderApp';
 import { createPhotos, openRouteDetails, openTab } from '@/test/helpers/routeDetails';
 
 async function openReport(options: Parameters<typeof openRouteDetails>[0]) {
@@ -37,9 +37,9 @@ describe('Report', () => {
 
   it('charts a mood that is added to a walk without any', async () => {
     await openReport({});
-    await press('Add a mood');
-    await press('Calm', 'radio');
-    await press('Save mood');
+    await pressControl('Add a mood');
+    await pressControl('Calm', 'radio');
+    await pressControl('Save mood');
     expect(await screen.findByText('You felt calm')).toBeOnTheScreen();
   });
 

@@ -4,7 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { resolveMediaUri } from '@/lib/journal/journal';
 import { markUnreferenced } from '@/lib/journal/mediaFiles';
 import { createServicesLoader } from '@/lib/services/appServices';
-import { press, renderApp, renderAppRoot } from '@/test/helpers/renderApp';
+import { pressControl, renderApp, renderAppRoot } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
 
@@ -51,7 +51,7 @@ describe('a launch', () => {
   it('shows the journal when a retry succeeds', async () => {
     await renderWithFirstOpenFailing();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('Canal')).toBeOnTheScreen();
   });
@@ -71,7 +71,7 @@ describe('a launch', () => {
   it('leads from an unknown link back to Routes', async () => {
     await renderApp(await createTestDevice(), { path: '/unknown' });
 
-    await press('Go to Routes');
+    await pressControl('Go to Routes');
 
     expect(await screen.findByText('No routes yet')).toBeOnTheScreen();
   });

@@ -2,13 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeMapView } from '@/dev/fakes/FakeMapView';
 import { getRoute } from '@/lib/routes/routeQueries';
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { openRouteDetails, openTab } from '@/test/helpers/routeDetails';
 import { createTestDevice } from '@/test/helpers/testDevice';
 
 async function openEditSheet() {
-  await press('More actions');
-  await press('Edit title and description');
+  await pressControl('More actions');
+  await pressControl('Edit title and description');
 }
 
 describe('Route Details', () => {
@@ -43,21 +43,21 @@ describe('Route Details', () => {
 
   it('opens the whole description in a sheet', async () => {
     await openRouteDetails({ description: 'No podcast, no plan.' });
-    await press('No podcast, no plan.');
+    await pressControl('No podcast, no plan.');
     expect(screen.getByLabelText('Morning walk')).toHaveTextContent(/No podcast, no plan\./);
   });
 
   it('opens the share options', async () => {
     await openRouteDetails();
-    await press('Share');
+    await pressControl('Share');
     expect(screen.getByRole('button', { name: /GPX/ })).toBeOnTheScreen();
   });
 
   it('deletes the route after a confirmation and returns to Routes', async () => {
     const { device } = await openRouteDetails();
-    await press('More actions');
-    await press('Delete route');
-    await press('Delete route');
+    await pressControl('More actions');
+    await pressControl('Delete route');
+    await pressControl('Delete route');
     expect(await screen.findByText('No routes yet')).toBeOnTheScreen();
     expect(await getRoute(device.journal.database, 'route')).toBeNull();
   });
@@ -68,7 +68,7 @@ describe('editing the route', () => {
     await openRouteDetails();
     await openEditSheet();
     fireEvent.changeText(screen.getByLabelText('Title'), 'Canal path');
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByRole('heading', { name: 'Canal path' })).toBeOnTheScreen();
   });
 
@@ -84,7 +84,7 @@ describe('editing the route', () => {
     await openRouteDetails();
     await openEditSheet();
     fireEvent.changeText(screen.getByLabelText('Description'), 'Half a thought');
-    await press('Close');
+    await pressControl('Close');
     await openEditSheet();
     expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('editing the route', () => {
     const { device } = await openRouteDetails();
     await openEditSheet();
     device.faults.scheduleFault('fail', 0);
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByText(/Could not save that change/)).toBeOnTheScreen();
   });
 });
@@ -101,10 +101,10 @@ describe('editing the route', () => {
 describe('editing an attachment', () => {
   async function editNote() {
     await openTab('Timeline');
-    await press(/^Note,/);
-    await press('Edit note');
+    await pressControl(/^Note,/);
+    await pressControl('Edit note');
     fireEvent.changeText(screen.getByDisplayValue('A heron'), 'Two herons');
-    await press(/^Save/);
+    await pressControl(/^Save/);
     await screen.findByText('Two herons');
     await openTab('Map');
   }

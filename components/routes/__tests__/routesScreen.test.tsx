@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setLifecycleState } from '@/test/helpers/recordingScreens';
-import { flushPendingWork, press, renderApp } from '@/test/helpers/renderApp';
+import { flushPendingWork, pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
 
@@ -55,7 +55,7 @@ describe('Routes', () => {
   it('opens Route Details from a row', async () => {
     await renderTwoRoutes();
 
-    await press(/^Heath/);
+    await pressControl(/^Heath/);
 
     expect(await screen.findByRole('tab', { name: 'Timeline' })).toBeOnTheScreen();
   });
@@ -64,7 +64,7 @@ describe('Routes', () => {
     await renderTwoRoutes();
     await requestDeletion(/^Heath/);
 
-    await press('Delete route');
+    await pressControl('Delete route');
 
     expect(screen.getByText('Canal')).toBeOnTheScreen();
     expect(screen.queryByText('Heath')).toBeNull();
@@ -74,7 +74,7 @@ describe('Routes', () => {
     await renderTwoRoutes();
     await requestDeletion(/^Heath/);
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.getByText('Heath')).toBeOnTheScreen();
   });
@@ -84,30 +84,30 @@ describe('Routes', () => {
     await requestDeletion(/^Heath/);
     faults.scheduleFault('fail');
 
-    await press('Delete route');
+    await pressControl('Delete route');
 
     expect(screen.getByText(/Could not save that change/)).toBeOnTheScreen();
   });
 });
 
 describe('Search', () => {
-  async function search(text) {
+  async function enterSearchText(text) {
     await renderTwoRoutes();
-    await press('Search');
+    await pressControl('Search');
     fireEvent.changeText(await screen.findByRole('searchbox'), text);
     await flushPendingWork();
   }
 
   it('shows the note that matched', async () => {
-    await search('CAFE');
+    await enterSearchText('CAFE');
 
     expect(await screen.findByText('A heron by the café')).toBeOnTheScreen();
   });
 
   it('says when nothing matches the text and the mood together', async () => {
-    await search('heron');
+    await enterSearchText('heron');
 
-    await press('Calm', 'checkbox');
+    await pressControl('Calm', 'checkbox');
 
     expect(await screen.findByText('No walks found')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '@/test/helpers/renderApp';
+import { pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
 
@@ -16,8 +16,8 @@ describe('Settings', () => {
   it('applies miles to Routes', async () => {
     await renderSettings();
 
-    await press('mi', 'radio');
-    await press('Back');
+    await pressControl('mi', 'radio');
+    await pressControl('Back');
 
     expect(await screen.findByText(/0\.52 mi/)).toBeOnTheScreen();
   });
@@ -25,7 +25,7 @@ describe('Settings', () => {
   it('switches pause detection on', async () => {
     const { settings } = await renderSettings();
 
-    await press(/^Pause detection/, 'switch');
+    await pressControl(/^Pause detection/, 'switch');
 
     expect(settings.store.getState().autoPause).toBe(true);
   });
@@ -34,7 +34,7 @@ describe('Settings', () => {
     const { faults } = await renderSettings();
     faults.scheduleFault('fail');
 
-    await press(/^Pause detection/, 'switch');
+    await pressControl(/^Pause detection/, 'switch');
 
     expect(screen.getByText(/Could not save that change/)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: /^Pause detection/ })).not.toBeChecked();
@@ -43,7 +43,7 @@ describe('Settings', () => {
   it('asks for the photo library when auto-add is switched on', async () => {
     await renderSettings(({ photoLibrary }) => (photoLibrary.permission = 'undetermined'));
 
-    await press('Auto-add photos, Needs access to your photos', 'switch');
+    await pressControl('Auto-add photos, Needs access to your photos', 'switch');
 
     expect(
       await screen.findByRole('switch', { name: /^Auto-add/, checked: true }),
@@ -55,8 +55,8 @@ describe('Settings', () => {
       ({ photoLibrary }) => (photoLibrary.permission = 'denied'),
     );
 
-    await press(/^Auto-add photos/, 'switch');
-    await press('Open settings');
+    await pressControl(/^Auto-add photos/, 'switch');
+    await pressControl('Open settings');
 
     expect(lifecycle.systemSettingsOpenCount).toBe(1);
   });
@@ -64,9 +64,9 @@ describe('Settings', () => {
   it('deletes all routes after a confirmation', async () => {
     await renderSettings();
 
-    await press('Delete all routes');
-    await press('Delete 1 route');
-    await press('Back');
+    await pressControl('Delete all routes');
+    await pressControl('Delete 1 route');
+    await pressControl('Back');
 
     expect(await screen.findByText('No routes yet')).toBeOnTheScreen();
   });
@@ -74,8 +74,8 @@ describe('Settings', () => {
   it('clears the map cache with all routes', async () => {
     const { clearMapCache } = await renderSettings();
 
-    await press('Delete all routes');
-    await press('Delete 1 route');
+    await pressControl('Delete all routes');
+    await pressControl('Delete 1 route');
 
     expect(clearMapCache).toHaveBeenCalledTimes(1);
   });
@@ -83,8 +83,8 @@ describe('Settings', () => {
   it('says that the routes are gone when the map cache cannot be cleared', async () => {
     await renderSettings(({ clearMapCache }) => clearMapCache.mockRejectedValue(new Error('EIO')));
 
-    await press('Delete all routes');
-    await press('Delete 1 route');
+    await pressControl('Delete all routes');
+    await pressControl('Delete 1 route');
 
     expect(screen.getByText(/^Your routes were deleted/)).toBeOnTheScreen();
   });
@@ -92,9 +92,9 @@ describe('Settings', () => {
   it('shows the licence of a dependency', async () => {
     await renderSettings();
 
-    await press('About and privacy');
-    await press(/^Licences/);
-    await press('fflate, MIT');
+    await pressControl('About and privacy');
+    await pressControl(/^Licences/);
+    await pressControl('fflate, MIT');
 
     expect(await screen.findByText(/Permission is hereby granted/)).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FAKE_MAP_SNAPSHOT } from '@/dev/fakes/fakeMapSnapshot';
 import type { SyntheticRouteOptions } from '@/dev/fakes/syntheticRoute';
-import { flushPendingWork, press, renderApp } from '@/test/helpers/renderApp';
+import { flushPendingWork, pressControl, renderApp } from '@/test/helpers/renderApp';
 import { createTestDevice, type TestDevice } from '@/test/helpers/testDevice';
 import { insertSyntheticRoute } from '@/test/helpers/testJournal';
 
@@ -22,8 +22,8 @@ async function waitForPreview() {
 }
 
 async function openPreview(optionName: RegExp) {
-  await press('Share');
-  await press(optionName);
+  await pressControl('Share');
+  await pressControl(optionName);
   await waitForPreview();
 }
 
@@ -41,12 +41,12 @@ async function renderPreview(optionName: RegExp, options: Partial<SyntheticRoute
 }
 
 async function toggleSwitch(name: RegExp) {
-  await press(name, 'switch');
+  await pressControl(name, 'switch');
   await waitForPreview();
 }
 
 async function shareFile(buttonName: string) {
-  await press(buttonName);
+  await pressControl(buttonName);
   await waitFor(() => expect(device.shareDialog.sharedFiles).toHaveLength(1));
   await flushPendingWork();
   return device.shareDialog.sharedFiles[0]!;
@@ -167,7 +167,7 @@ describe('ShareScreen', () => {
     const finishPrinting = suspendPrinting();
     await renderPreview(/^PDF summary/);
 
-    await press('Share PDF');
+    await pressControl('Share PDF');
 
     expect(await screen.findByRole('progressbar', { name: 'Preparing your file' })).toBeVisible();
     await finishPrinting();
@@ -176,9 +176,9 @@ describe('ShareScreen', () => {
   it.each(['Cancel', 'Back'])('opens no dialog after %s while preparing', async (buttonName) => {
     const finishPrinting = suspendPrinting();
     await renderPreview(/^PDF summary/);
-    await press('Share PDF');
+    await pressControl('Share PDF');
 
-    await press(buttonName);
+    await pressControl(buttonName);
     await finishPrinting();
     await flushPendingWork();
 
@@ -190,7 +190,7 @@ describe('ShareScreen', () => {
       const finishPrinting = suspendPrinting();
       await device.settings.updateSettings({ appLock: true });
       await renderPreview(/^PDF summary/);
-      await press('Share PDF');
+      await pressControl('Share PDF');
       device.authenticator.result = 'cancelled';
       await act(async () => device.lifecycle.setState('background'));
       await act(async () => device.lifecycle.setState('active'));
@@ -215,7 +215,7 @@ describe('ShareScreen', () => {
     device.pdfPrinter.error = new Error('Could not render');
     await renderPreview(/^PDF summary/);
 
-    await press('Share PDF');
+    await pressControl('Share PDF');
 
     expect(await screen.findByText(/^Could not prepare this file/)).toBeOnTheScreen();
   });
@@ -224,7 +224,7 @@ describe('ShareScreen', () => {
     device.shareDialog.error = new Error('Another share request is open');
     await renderPreview(/^PDF summary/);
     await toggleSwitch(INCLUDE_NOTES);
-    await press('Share PDF');
+    await pressControl('Share PDF');
     device.shareDialog.error = null;
 
     await shareFile('Share PDF');

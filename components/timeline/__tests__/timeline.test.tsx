@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { press } from '@/test/helpers/renderApp';
+import { pressControl } from '@/test/helpers/renderApp';
 import {
   createPhotos,
   listImageUris,
@@ -43,18 +43,18 @@ describe('Timeline', () => {
 
   it('shows the empty state after the last entry is deleted', async () => {
     await openTimeline({ moods: ['😌'] });
-    await press(/^Calm,/);
-    await press('Delete mood');
-    await press('Delete');
+    await pressControl(/^Calm,/);
+    await pressControl('Delete mood');
+    await pressControl('Delete');
     expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
   });
 
   it('adds a closing mood at the end of the walk', async () => {
     await openTimeline({});
-    await press('Add a mood or note');
-    await press(/^Mood/);
-    await press('Grateful', 'radio');
-    await press('Save mood');
+    await pressControl('Add a mood or note');
+    await pressControl(/^Mood/);
+    await pressControl('Grateful', 'radio');
+    await pressControl('Save mood');
     expect(await screen.findByLabelText('Grateful, 10:10 · 0.84 km')).toBeOnTheScreen();
   });
 
@@ -100,7 +100,7 @@ describe('audio in the Timeline', () => {
 
   it('plays one clip at a time', async () => {
     const { device } = await playFirstClip(2);
-    await press('Play audio');
+    await pressControl('Play audio');
     expect(device.audioPlayer.clips.map(({ status }) => status)).toEqual(['released', 'playing']);
   });
 
@@ -112,8 +112,8 @@ describe('audio in the Timeline', () => {
 
   it('stops when another screen opens', async () => {
     const { clip } = await playFirstClip();
-    await press('More actions');
-    await press('Replay the walk');
+    await pressControl('More actions');
+    await pressControl('Replay the walk');
     expect(clip.status).toBe('released');
   });
 

@@ -12,10 +12,10 @@ async function createSearchableJournal() {
     notes: ['One two three four five six then a quiet CAFE at last'],
     moods: ['😟'],
   });
-  const search = (text, emoji = null) =>
+  const findRoutes = (text, emoji = null) =>
     searchRoutes(journal.database, { text, emoji }, { limit: 30 });
-  const findIds = async (text, emoji) => (await search(text, emoji)).map(({ id }) => id).sort();
-  return { journal, search, findIds };
+  const findIds = async (text, emoji) => (await findRoutes(text, emoji)).map(({ id }) => id).sort();
+  return { journal, findRoutes, findIds };
 }
 
 describe('searchRoutes', () => {
@@ -42,9 +42,9 @@ describe('searchRoutes', () => {
   });
 
   it('starts the excerpt a few words before the match', async () => {
-    const { search } = await createSearchableJournal();
+    const { findRoutes } = await createSearchableJournal();
 
-    const [result] = await search('quiet');
+    const [result] = await findRoutes('quiet');
 
     expect(result.excerpt).toBe('… five six then a quiet CAFE at last');
   });
